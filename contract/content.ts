@@ -1,3 +1,5 @@
+import deburr from "lodash/deburr.js";
+
 export interface NewsItem {
   id: string;
   title: string;
@@ -49,12 +51,9 @@ export const NEWS_PAGE_MAX = 50;
 export const DEALERS_MAX = 100;
 export const SEARCH_MAX = 100;
 
-/** Text without case or accents, as every search compares it. */
+/** Text as every search compares it: no case, no accents, and one kind of space and apostrophe. */
 export function foldText(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+  return deburr(text.normalize("NFKD")).toLowerCase().replace(/\s+/g, " ").replace(/[‘’]/g, "'");
 }
 
 export function searchWords(text: string): string[] {
