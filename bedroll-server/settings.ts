@@ -22,7 +22,10 @@ const serverSettings = Joi.object<Settings>({
   MAIL_FROM: required,
   SUPPORT_EMAIL: required.email({ tlds: false }),
   // Trusting every proxy would let a caller choose the address that rate limits count.
-  TRUST_PROXY: Joi.alternatives(Joi.number().integer().min(0), Joi.string().insensitive().invalid("true", "on"))
+  TRUST_PROXY: Joi.alternatives(
+    Joi.number().integer().min(0),
+    Joi.string().insensitive().invalid("true", "on"),
+  )
     .empty(Joi.string().insensitive().valid("", "off", "false"))
     .default(false)
     .messages({ "any.invalid": "{#label} must be the number of proxies, or their addresses" }),

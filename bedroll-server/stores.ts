@@ -71,7 +71,11 @@ export interface SignInStore {
 export interface VehicleStore {
   list(userId: string): Promise<Vehicle[]>;
   /** Adds unless the garage has the serial or `limit` vehicles. Undefined when there is no room. */
-  add(userId: string, vehicle: NewVehicle, limit: number): Promise<{ vehicle: Vehicle; isNew: boolean } | undefined>;
+  add(
+    userId: string,
+    vehicle: NewVehicle,
+    limit: number,
+  ): Promise<{ vehicle: Vehicle; isNew: boolean } | undefined>;
   change(userId: string, id: string, change: VehicleChange): Promise<Vehicle | undefined>;
   remove(userId: string, id: string): Promise<boolean>;
 }

@@ -1,3 +1,5 @@
+import { PlainError } from "../helper/PlainError";
+
 const MESSAGES = {
   noReply: "Cover did not respond",
   disconnected: "The cover is not connected",
@@ -13,20 +15,18 @@ const MESSAGES = {
   refused: "The cover refused the command",
 };
 
-export type CoverFailure = keyof typeof MESSAGES;
+type CoverFailure = keyof typeof MESSAGES;
 
 const REFUSALS: CoverFailure[] = ["bad_pin", "locked", "fault", "bad_value", "unknown_cmd"];
 const LOCKOUT_SEC = 60;
 
 /** A command that failed. The message is fit to show. */
-export class CoverError extends Error {
-  readonly failure: CoverFailure;
+export class CoverError extends PlainError {
   readonly retryInSec: number;
 
   constructor(failure: CoverFailure, retryInSec: number = LOCKOUT_SEC) {
-    super(MESSAGES[failure]);
+    super(MESSAGES[failure], failure);
     this.name = "CoverError";
-    this.failure = failure;
     this.retryInSec = retryInSec;
   }
 }
@@ -43,5 +43,5 @@ export class Refusal extends CoverError {
 }
 
 export function failedWith(error: unknown, failure: CoverFailure): error is CoverError {
-  return error instanceof CoverError && error.failure === failure;
+  return error instanceof CoverError && error.code === failure;
 }

@@ -62,7 +62,8 @@ export class MotionRules {
   hear(status: Status): boolean {
     const before = this.status;
     this.status = status;
-    const begins = (move: Move): boolean => status.motion === SHOWN_AS[move] && before?.motion !== status.motion;
+    const begins = (move: Move): boolean =>
+      status.motion === SHOWN_AS[move] && before?.motion !== status.motion;
 
     const newObstacle = this.obstacles.isNew(status);
     this.motorFailed ||= status.motion === "fault" || status.alerts.includes("motor_failure");

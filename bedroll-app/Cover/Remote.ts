@@ -18,6 +18,8 @@ export interface LiveState {
   /** The button whose press has no answer yet. */
   waitingOn: Button | null;
   motorFailed: boolean;
+  /** How many there have been, which tells a new obstacle from a dismissed one. */
+  obstacles: number;
 }
 
 export interface Line extends Target {
@@ -36,7 +38,12 @@ const UNLINKED = { status: null, waitingOn: null, motorFailed: false };
 
 /** The remote control for the chosen vehicle: its live state and its three buttons. */
 export class Remote {
-  readonly live = createStore<LiveState>(() => ({ vehicleId: null, link: "idle", ...UNLINKED }));
+  readonly live = createStore<LiveState>(() => ({
+    vehicleId: null,
+    link: "idle",
+    obstacles: 0,
+    ...UNLINKED,
+  }));
   readonly events = mitt<{ linked: Line; report: Report; unlinked: Line }>();
 
   private readonly dialer: Dialer;
@@ -109,9 +116,14 @@ export class Remote {
       if (!ports.presence.onScreen() && !rules.inMotion && !session.busy) session.close();
     };
     const hear = (status: Status): void => {
-      const before = this.live.getState().status;
+      const { status: before, obstacles: count } = this.live.getState();
       const newObstacle = rules.hear(status);
-      this.live.setState({ link: "live", status, motorFailed: rules.motorFailed });
+      this.live.setState({
+        link: "live",
+        status,
+        motorFailed: rules.motorFailed,
+        obstacles: count + Number(newObstacle),
+      });
       this.events.emit("report", { vehicleId: id, status, before, newObstacle });
       releaseIfDone();
     };

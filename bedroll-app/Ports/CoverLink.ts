@@ -36,7 +36,7 @@ export interface Sighting {
 export interface ChannelEvents {
   onPacket(packet: Uint8Array): void;
   /** At most once, and never after `close()`. */
-  onDrop(): void;
+  onDrop(cause?: LinkError): void;
 }
 
 export interface Channel {

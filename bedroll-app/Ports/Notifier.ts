@@ -2,8 +2,7 @@ import type { Cancel } from "./Clock";
 
 /** What a tap on the notification opens. */
 export type NoticeTarget =
-  | { kind: "obstacle" | "reminder"; vehicleId: string }
-  | { kind: "news"; newsId: string };
+  { kind: "obstacle" | "reminder"; vehicleId: string } | { kind: "news"; newsId: string };
 
 export interface Notice {
   /** A notice replaces an earlier one with the same id. */

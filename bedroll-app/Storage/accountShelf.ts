@@ -15,11 +15,6 @@ export function openAccountShelf(keyValue: KeyValue, userId: string): Shelf & { 
   };
 }
 
-/** Erases every account's shelf but the one named, and says whether there was any. */
-export function eraseShelves(keyValue: KeyValue, keptUserId?: string): boolean {
-  const keys = keyValue
-    .keys()
-    .filter((key) => key.startsWith(PREFIX) && !(keptUserId && key.startsWith(`${PREFIX}${keptUserId}.`)));
-  keys.forEach((key) => keyValue.remove(key));
-  return keys.length > 0;
+export function eraseShelves(keyValue: KeyValue): void {
+  for (const key of keyValue.keys()) if (key.startsWith(PREFIX)) keyValue.remove(key);
 }

@@ -17,7 +17,11 @@ export interface CoverStores {
   lastUsed: StoreApi<{ vehicleId: string | null }>;
   links: RecordStore<{ bleId: string | null; bluetoothOff: boolean; pairingUntil: number }>;
   lastSeen: RecordStore<{ status?: Status; at: number }>;
-  readings: RecordStore<{ config?: CoverConfig; info?: DeviceInfo; counters?: Counters & { readAt: number } }>;
+  readings: RecordStore<{
+    config?: CoverConfig;
+    info?: DeviceInfo;
+    counters?: Counters & { readAt: number };
+  }>;
   alerts: RecordStore<Partial<Record<AlertType, MaintenanceAlert>>>;
   /** `minutes` is absent until this phone has a choice; `dueAt` is what the system was last given. */
   reminders: RecordStore<{ minutes?: ReminderMinutes; openedAt: number | null; dueAt: number | null }>;

@@ -13,7 +13,11 @@ export function persisted<T extends object>(shelf: Shelf, name: string, initial:
     persist(() => initial, {
       name,
       version: STORAGE_FORMAT,
-      storage: createJSONStorage(() => ({ getItem: shelf.get, setItem: shelf.set, removeItem: shelf.remove })),
+      storage: createJSONStorage(() => ({
+        getItem: shelf.get,
+        setItem: shelf.set,
+        removeItem: shelf.remove,
+      })),
     }),
   );
 }

@@ -53,7 +53,12 @@ async function spend(limiter: Limiter, key: string): Promise<void> {
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     const seconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));
-    throw new Refusal(429, "too_many_tries", `Too many tries. Try again in ${Math.ceil(seconds / 60)} min.`, seconds);
+    throw new Refusal(
+      429,
+      "too_many_tries",
+      `Too many tries. Try again in ${Math.ceil(seconds / 60)} min.`,
+      seconds,
+    );
   }
 }
 

@@ -23,6 +23,10 @@ export async function secretMatches(hashed: string | undefined, secret: string):
 
 export function refuseIfCommon(password: string): void {
   if (COMMON.has(password.toLowerCase())) {
-    throw new Refusal(400, "common_password", "That password is too common. Choose one that is harder to guess.");
+    throw new Refusal(
+      400,
+      "common_password",
+      "That password is too common. Choose one that is harder to guess.",
+    );
   }
 }

@@ -11,7 +11,12 @@ export async function mailResetCode({ stores, mailer, now }: Services, email: st
   if (!account) return;
   const code = String(randomInt(1e8)).padStart(8, "0");
   const expiresAt = new Date(now().getTime() + GOOD_FOR_MINUTES * 60_000);
-  await stores.accounts.saveResetCode({ userId: account.id, codeHash: await hashSecret(code), expiresAt, tries: 0 });
+  await stores.accounts.saveResetCode({
+    userId: account.id,
+    codeHash: await hashSecret(code),
+    expiresAt,
+    tries: 0,
+  });
   await mailer.sendResetCode(email, code, GOOD_FOR_MINUTES);
 }
 

@@ -13,7 +13,10 @@ export async function issueToken({ stores, now }: Services, account: Account): P
   const token = randomBytes(32).toString("base64url");
   const signIn = { tokenHash: digest(token), userId: account.id, usedAt: now() };
   if (!(await stores.signIns.create(account, signIn))) throw signedOut();
-  return { token, user: { id: account.id, email: account.email, createdAt: account.createdAt.toISOString() } };
+  return {
+    token,
+    user: { id: account.id, email: account.email, createdAt: account.createdAt.toISOString() },
+  };
 }
 
 export async function redeemToken({ stores, now }: Services, token: string): Promise<SignIn> {

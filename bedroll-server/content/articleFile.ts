@@ -24,7 +24,8 @@ const articleSchema = Joi.object<Omit<Draft, "name" | "publishedAt"> & { publish
 
 export function parseArticle(name: string, text: string): Draft {
   const [block, yaml = ""] = text.match(FRONT_MATTER) ?? [];
-  if (!block) throw new Error('it must start with front matter: a line of "---", "title: …", and "---" again');
+  if (!block)
+    throw new Error('it must start with front matter: a line of "---", "title: …", and "---" again');
   const result = articleSchema.validate({ ...readFrontMatter(yaml), body: text.slice(block.length) });
   if (result.error) throw new Error(result.error.message);
   const { publishedAt, ...fields } = result.value;
@@ -35,7 +36,9 @@ function readFrontMatter(yaml: string): Record<string, unknown> {
   // The failsafe schema keeps every value as text, so a title of 2.10 is not the number 2.1.
   const { errors, contents } = parseDocument(yaml, { schema: "failsafe", prettyErrors: false });
   if (errors[0]) {
-    throw new Error(`the front matter is not valid YAML (${errors[0].message}). Quote any value with a colon.`);
+    throw new Error(
+      `the front matter is not valid YAML (${errors[0].message}). Quote any value with a colon.`,
+    );
   }
 
   const fields: Record<string, unknown> = {};

@@ -34,7 +34,9 @@ const DEALERS: Sheet<Omit<Dealer, "id">> = {
       .replace(/^'/, "")
       .replace(/\s+/g, " ")
       .pattern(/^\(?\+?([\s().\-–/]*\d){3,}\)?(,?\s*(x|ext\.?)\s*\d+)?$/i)
-      .messages({ "string.pattern.base": 'phone "{#value}" is not a phone number. Format that column as text.' }),
+      .messages({
+        "string.pattern.base": 'phone "{#value}" is not a phone number. Format that column as text.',
+      }),
   }),
 };
 

@@ -12,7 +12,10 @@ import { parseFile } from "./textFile";
 // npm runs scripts from the project's root; paths are meant from where the command was typed.
 process.chdir(process.env.INIT_CWD ?? ".");
 
-const nameOf = (path: string): string => basename(path).replace(/\.(md|markdown)$/i, "").normalize();
+const nameOf = (path: string): string =>
+  basename(path)
+    .replace(/\.(md|markdown)$/i, "")
+    .normalize();
 
 async function withStores<T>(work: (stores: Stores) => Promise<T>): Promise<T> {
   const { stores, close } = await openDatabase(readDatabaseUrl());
@@ -32,7 +35,12 @@ async function readDrafts(paths: string[]): Promise<Draft[]> {
   return drafts;
 }
 
-function print({ name, title, publishedAt, withdrawn }: Omit<Article, "id" | "body" | "imageUrl" | "liveAt">): void {
+function print({
+  name,
+  title,
+  publishedAt,
+  withdrawn,
+}: Omit<Article, "id" | "body" | "imageUrl" | "liveAt">): void {
   const due = publishedAt > new Date() ? "scheduled" : "live";
   console.log([(withdrawn ? "withdrawn" : due).padEnd(9), publishedAt.toISOString(), name, title].join("  "));
 }

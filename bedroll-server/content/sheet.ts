@@ -17,7 +17,8 @@ export function parseSheet<Row>(text: string, { columns, schema }: Sheet<Row>): 
   const header = findHeader(text, columns);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter, newline: "\n" });
   const broken = errors.find(({ row = 0 }) => row > header.row);
-  if (broken) throw new Error(`row ${(broken.row ?? 0) + 1}: a quotation mark is out of place or never closed`);
+  if (broken)
+    throw new Error(`row ${(broken.row ?? 0) + 1}: a quotation mark is out of place or never closed`);
 
   const filled = data
     .map((cells, index) => ({ cells, number: index + 1 }))
@@ -27,7 +28,9 @@ export function parseSheet<Row>(text: string, { columns, schema }: Sheet<Row>): 
 
   return filled.map(({ cells, number }) => {
     if (cells.slice(header.fields.length).some((cell) => cell.trim())) {
-      throw new Error(`row ${number}: it has more cells than the header. Quote any value with "${header.delimiter}" in it.`);
+      throw new Error(
+        `row ${number}: it has more cells than the header. Quote any value with "${header.delimiter}" in it.`,
+      );
     }
     const entries = header.fields.flatMap((field, at) => (field ? [[field, cells[at] ?? ""]] : []));
     const result = schema.validate(Object.fromEntries(entries));

@@ -23,7 +23,9 @@ export function accountStore(db: Database): AccountStore {
         const { rowCount } = await tx.update(users).set({ passwordHash }).where(stillHasPassword(account));
         if (rowCount === 0) return false;
         await tx.delete(resetCodes).where(eq(resetCodes.userId, account.id));
-        await tx.delete(signIns).where(and(eq(signIns.userId, account.id), ne(signIns.tokenHash, keptTokenHash)));
+        await tx
+          .delete(signIns)
+          .where(and(eq(signIns.userId, account.id), ne(signIns.tokenHash, keptTokenHash)));
         return true;
       }),
 

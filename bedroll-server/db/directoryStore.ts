@@ -34,8 +34,15 @@ export function directoryStore(db: Database): DirectoryStore {
     links: () => db.select(linkFields).from(links).orderBy(position),
 
     replaceDealers: (list) =>
-      replace(dealers, list.map((dealer) => ({ ...dealer, folded: `${foldText(dealer.name)}\n${foldText(dealer.city)}` }))),
+      replace(
+        dealers,
+        list.map((dealer) => ({ ...dealer, folded: `${foldText(dealer.name)}\n${foldText(dealer.city)}` })),
+      ),
 
-    replaceLinks: (list) => replace(links, list.map((link, position) => ({ ...link, position }))),
+    replaceLinks: (list) =>
+      replace(
+        links,
+        list.map((link, position) => ({ ...link, position })),
+      ),
   };
 }

@@ -10,7 +10,8 @@ export function explain(thrown: unknown): never {
   const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
   if (!(error instanceof Error) || error instanceof TypeError || error instanceof RangeError) throw error;
   const { code = "" } = error as NodeJS.ErrnoException;
-  if (error instanceof pg.DatabaseError && !OUTAGE.test(code)) throw new Error(`PostgreSQL: ${error.message}`);
+  if (error instanceof pg.DatabaseError && !OUTAGE.test(code))
+    throw new Error(`PostgreSQL: ${error.message}`);
   throw new StoreUnavailable(`PostgreSQL can't be reached: ${error.message || code}`);
 }
 

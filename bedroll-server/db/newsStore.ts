@@ -25,7 +25,12 @@ function lexemes(text: string): string[] {
 
 export function newsStore(db: Database): NewsStore {
   const newest = (where: SQL | undefined, limit: number): Promise<Article[]> =>
-    db.select(fields).from(articles).where(where).orderBy(...NEWEST_FIRST).limit(limit);
+    db
+      .select(fields)
+      .from(articles)
+      .where(where)
+      .orderBy(...NEWEST_FIRST)
+      .limit(limit);
 
   /** The planner can't tell a rare prefix from a common one, so each gets the plan that suits it. */
   async function search(scope: SQL | undefined, q: string, limit: number): Promise<Article[]> {
@@ -38,7 +43,12 @@ export function newsStore(db: Database): NewsStore {
       const ids = sql`select id from (${source}) as ${articles} where ${where} order by ${order} limit ${limit}`;
       return newest(sql`${articles.id} = any(array(${ids}))`, limit);
     };
-    const recent = db.select().from(articles).where(scope).orderBy(...NEWEST_FIRST).limit(RECENT_ARTICLES);
+    const recent = db
+      .select()
+      .from(articles)
+      .where(scope)
+      .orderBy(...NEWEST_FIRST)
+      .limit(RECENT_ARTICLES);
     const common = await firstOf(recent.getSQL(), matches);
     if (common.length === limit) return common;
     // The offset keeps the outer ordering from drawing the planner away from the word index.
@@ -48,7 +58,8 @@ export function newsStore(db: Database): NewsStore {
   return {
     page({ now, before, q, limit }) {
       const older =
-        before && sql`(${articles.publishedAt}, ${articles.id}) < (${before.publishedAt.toISOString()}, ${before.id})`;
+        before &&
+        sql`(${articles.publishedAt}, ${articles.id}) < (${before.publishedAt.toISOString()}, ${before.id})`;
       const scope = and(isLive(now), older);
       return q ? search(scope, q, limit) : newest(scope, limit);
     },
@@ -67,7 +78,10 @@ export function newsStore(db: Database): NewsStore {
 
     headlines() {
       const { name, title, publishedAt, withdrawn } = articles;
-      return db.select({ name, title, publishedAt, withdrawn }).from(articles).orderBy(...NEWEST_FIRST);
+      return db
+        .select({ name, title, publishedAt, withdrawn })
+        .from(articles)
+        .orderBy(...NEWEST_FIRST);
     },
 
     save: (saved) =>

@@ -17,7 +17,12 @@ export async function openDatabase(url: string): Promise<{ stores: Stores; close
   await applyMigrations(url).catch(explain);
   const db = connect(url, QUERY_MS);
   const pool = db.$client;
-  const table = { storeClient: pool, storeType: "pool", tableName: getTableName(rateLimits), tableCreated: true };
+  const table = {
+    storeClient: pool,
+    storeType: "pool",
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+  };
 
   const stores: Stores = {
     accounts: explained(accountStore(db)),

@@ -24,7 +24,11 @@ export function signInStore(db: Database): SignInStore {
   return {
     create: (account, signIn) =>
       inTransaction(db, async (tx) => {
-        const [user] = await tx.select({ id: users.id }).from(users).where(stillHasPassword(account)).for("share");
+        const [user] = await tx
+          .select({ id: users.id })
+          .from(users)
+          .where(stillHasPassword(account))
+          .for("share");
         if (user) await tx.insert(signIns).values(signIn);
         return user !== undefined;
       }),

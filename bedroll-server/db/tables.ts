@@ -32,7 +32,9 @@ export const signIns = pgTable(
   "sign_ins",
   {
     tokenHash: text("token_hash").primaryKey(),
-    userId: uuid("user_id").notNull().references(() => users.id, OWNED),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => users.id, OWNED),
     usedAt: timestamp("used_at", TIME).notNull(),
     pushToken: text("push_token"),
     pushSince: timestamp("push_since", TIME),
@@ -41,7 +43,9 @@ export const signIns = pgTable(
 );
 
 export const resetCodes = pgTable("reset_codes", {
-  userId: uuid("user_id").primaryKey().references(() => users.id, OWNED),
+  userId: uuid("user_id")
+    .primaryKey()
+    .references(() => users.id, OWNED),
   codeHash: text("code_hash").notNull(),
   expiresAt: timestamp("expires_at", TIME).notNull(),
   tries: integer("tries").notNull(),
@@ -51,7 +55,9 @@ export const vehicles = pgTable(
   "vehicles",
   {
     id: uuid("id").primaryKey().defaultRandom(),
-    userId: uuid("user_id").notNull().references(() => users.id, OWNED),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => users.id, OWNED),
     name: text("name").notNull(),
     serial: text("serial").notNull(),
     bleId: text("ble_id").notNull(),

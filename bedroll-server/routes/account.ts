@@ -20,8 +20,14 @@ export function accountRoutes({ stores, mailer, log }: Services, limits: Limits)
       refuseIfCommon(newPassword);
       const account = await accountOf(response);
       const changed =
-        (await limits.guess(request, account.id, () => secretMatches(account.passwordHash, currentPassword))) &&
-        (await stores.accounts.setPassword(account, await hashSecret(newPassword), callerOf(response).tokenHash));
+        (await limits.guess(request, account.id, () =>
+          secretMatches(account.passwordHash, currentPassword),
+        )) &&
+        (await stores.accounts.setPassword(
+          account,
+          await hashSecret(newPassword),
+          callerOf(response).tokenHash,
+        ));
       // Not a 401, which would sign the user out.
       if (!changed) throw new Refusal(403, "wrong_password", "The current password is not right");
       response.sendStatus(204);

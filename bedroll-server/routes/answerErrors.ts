@@ -12,8 +12,10 @@ function toRefusal(error: unknown): Refusal {
   // Express's own messages can quote the body, so they are replaced.
   const { status, type } = error as { status?: number; type?: string };
   if (status === 413) return new Refusal(413, "too_large", "The request is larger than 64 kB");
-  if (type === "entity.parse.failed") return new Refusal(400, "bad_input", "The body is not a valid JSON object");
-  if (status && status < 500) return new Refusal(400, "bad_input", "The request's address or encoding is broken");
+  if (type === "entity.parse.failed")
+    return new Refusal(400, "bad_input", "The body is not a valid JSON object");
+  if (status && status < 500)
+    return new Refusal(400, "bad_input", "The request's address or encoding is broken");
   return new Refusal(500, "server_error", "Something went wrong on our side. Try again.");
 }
 

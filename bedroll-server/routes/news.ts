@@ -29,7 +29,10 @@ export function newsRoutes({ stores: { news }, now }: Services): Router {
     const before = cursor === undefined ? undefined : fromCursor(cursor);
     const articles = await news.page({ now: now(), before, q, limit: limit + 1 });
     const last = articles.length > limit ? articles[limit - 1] : undefined;
-    const page: NewsPage = { items: articles.slice(0, limit).map(toItem), nextCursor: last ? toCursor(last) : null };
+    const page: NewsPage = {
+      items: articles.slice(0, limit).map(toItem),
+      nextCursor: last ? toCursor(last) : null,
+    };
     const json = JSON.stringify(page);
     return { json: Buffer.from(json), etag: `W/"${digest(json)}"` };
   }
@@ -73,6 +76,7 @@ export function toCursor({ publishedAt, id }: Pick<Article, "publishedAt" | "id"
 
 function fromCursor(cursor: string): NewsQuery["before"] {
   const [, time, id = ""] = cursor.match(/^(\d{1,13})_(.+)$/) ?? [];
-  if (!UUID.test(id)) throw new Refusal(400, "bad_input", "The cursor must be the nextCursor of an earlier page");
+  if (!UUID.test(id))
+    throw new Refusal(400, "bad_input", "The cursor must be the nextCursor of an earlier page");
   return { publishedAt: new Date(Number(time)), id };
 }

@@ -26,7 +26,9 @@ export function signInRoutes(services: Services, limits: Limits): Router {
     .post("/login", async (request, response) => {
       const { email, password } = checked(signInSchema, request.body);
       const account = await stores.accounts.byEmail(email);
-      const isRight = await limits.guess(request, email, () => secretMatches(account?.passwordHash, password));
+      const isRight = await limits.guess(request, email, () =>
+        secretMatches(account?.passwordHash, password),
+      );
       if (!account || !isRight) throw new Refusal(401, "wrong_credentials", "Wrong email or password");
       response.json(await issueToken(services, account));
     })
@@ -45,9 +47,15 @@ export function signInRoutes(services: Services, limits: Limits): Router {
       const { email, code, password } = checked(passwordResetSchema, request.body);
       refuseIfCommon(password);
       const account = await stores.accounts.byEmail(email);
-      const isRight = await limits.guess(request, `code ${email}`, () => resetCodeMatches(services, account, code));
+      const isRight = await limits.guess(request, `code ${email}`, () =>
+        resetCodeMatches(services, account, code),
+      );
       if (!account || !isRight || !(await stores.accounts.setPassword(account, await hashSecret(password)))) {
-        throw new Refusal(400, "bad_code", "That code is wrong or has expired. Check it, or ask for a new one.");
+        throw new Refusal(
+          400,
+          "bad_code",
+          "That code is wrong or has expired. Check it, or ask for a new one.",
+        );
       }
       await limits.forgive(request, email);
       response.sendStatus(204);

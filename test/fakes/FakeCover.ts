@@ -47,7 +47,8 @@ export class FakeCover {
   rssi = -55;
   onActivity?: () => void;
   /** Stands between the cover and the air, to delay, repeat or damage a frame's packets. */
-  interfere = (_frame: Frame, packets: Uint8Array[], send: (packets: Uint8Array[]) => void): void => send(packets);
+  interfere = (_frame: Frame, packets: Uint8Array[], send: (packets: Uint8Array[]) => void): void =>
+    send(packets);
 
   private visit: Visit | null = null;
   /** Holds a status frame back until the reply to the command that caused it has gone. */

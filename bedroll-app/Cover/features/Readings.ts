@@ -29,7 +29,7 @@ export class Readings {
   async log(vehicleId: string, onProgress: (entries: number) => void): Promise<LogEntry[]> {
     const { session } = this.parts.remote.line(vehicleId);
     const log: LogEntry[] = [];
-    for (let from = 0; ; ) {
+    for (let from = 0; ;) {
       const { entries, next } = await session.ask({ cmd: "log", from });
       // A repeated page would double its entries, or never end.
       if (next !== null && next <= from) throw new CoverError("brokenLog");

@@ -25,6 +25,7 @@ export function trackAlerts({ remote, stores, ports }: CoverParts): Alerts {
 
   return {
     acknowledge: (vehicleId, type) => change(vehicleId, type, { acknowledged: true }),
-    dismiss: (vehicleId, type) => change(vehicleId, type, { acknowledged: true, dismissedAt: ports.clock.now() }),
+    dismiss: (vehicleId, type) =>
+      change(vehicleId, type, { acknowledged: true, dismissedAt: ports.clock.now() }),
   };
 }

@@ -124,7 +124,8 @@ export class Dialer {
       this.stopBackOff = ports.clock.after(ms, () => void this.attempt(state, false));
     };
     if (failedWith(error, "locked")) retryAfter(Math.max(error.retryInSec * 1000, FIRST_BACK_OFF_MS));
-    if (state === "outOfRange") retryAfter(Math.min(FIRST_BACK_OFF_MS * 2 ** this.failures++, LONGEST_BACK_OFF_MS));
+    if (state === "outOfRange")
+      retryAfter(Math.min(FIRST_BACK_OFF_MS * 2 ** this.failures++, LONGEST_BACK_OFF_MS));
   }
 
   /** Stops trying, and keeps any state that tells the owner what is wrong. */

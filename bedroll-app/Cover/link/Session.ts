@@ -34,10 +34,13 @@ export class Session {
       (frame) => session.receive(frame),
       (fault) => session.reportFrame(fault),
     );
-    const onDrop = (): void => session.close();
-    const session: Session = new Session(ports, await ports.coverLink.connect(bleId, { onPacket, onDrop }, signal));
+    const onDrop = (cause?: LinkError): void => session.close(cause);
+    const session: Session = new Session(
+      ports,
+      await ports.coverLink.connect(bleId, { onPacket, onDrop }, signal),
+    );
     if (signal.aborted) session.close();
-    else signal.addEventListener("abort", onDrop);
+    else signal.addEventListener("abort", () => session.close());
     return session;
   }
 
@@ -77,12 +80,13 @@ export class Session {
     return this.follow(this.requests.send(command, terms));
   }
 
-  close(cause: Error = new CoverError("disconnected")): void {
+  close(cause?: unknown): void {
     if (this.ended) return;
     this.ended = true;
     this.stopSilenceTimer?.();
     this.stopWatchingScreen?.();
-    this.requests.close(cause);
+    const isPairing = cause instanceof LinkError && cause.problem === "pairingFailed";
+    this.requests.close(isPairing ? cause : new CoverError("disconnected"));
     this.channel.close();
     this.events.emit("end");
   }
@@ -145,7 +149,7 @@ export class Session {
   private break(error: unknown): void {
     if (this.ended) return;
     this.ports.crashReports.report(error);
-    this.close(error instanceof LinkError && error.problem === "pairingFailed" ? error : undefined);
+    this.close(error);
   }
 
   /** Once for each kind, since a faulty cover can send ten a second. */

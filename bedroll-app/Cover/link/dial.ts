@@ -40,7 +40,9 @@ export function dial(parts: LinkParts, target: Target, attempt: Attempt): Promis
       await offer(session, candidates);
     } catch (error) {
       session.close();
-      throw error;
+      // Android reports a declined pairing as a bare drop, and redialling would prompt again and again.
+      const isFirstMeeting = stores.links.get(target.id).bleId === null;
+      throw isFirstMeeting && failedWith(error, "disconnected") ? new LinkError("pairingFailed") : error;
     }
     if (!signal.aborted) stores.links.update(target.id, { bleId, bluetoothOff: false });
     return session;

@@ -14,14 +14,19 @@ export type LinkState =
   /** The owner turned the cover's own Bluetooth off. */
   | "coverOff";
 
-const RADIO_PROBLEMS: string[] = ["radioOff", "denied", "locationOff", "unsupported"] satisfies RadioProblem[];
+const RADIO_PROBLEMS: string[] = [
+  "radioOff",
+  "denied",
+  "locationOff",
+  "unsupported",
+] satisfies RadioProblem[];
 
 export function isRadioProblem(state: string): state is RadioProblem {
   return RADIO_PROBLEMS.includes(state);
 }
 
 /** Where a failed try at connecting leaves things. */
-export function linkStateAfter(error: unknown): LinkState {
+export function linkStateAfter(error: unknown): Exclude<LinkState, "live"> {
   if (failedWith(error, "bad_pin")) return "pinNeeded";
   if (failedWith(error, "locked")) return "lockedOut";
   if (error instanceof LinkError && (isRadioProblem(error.problem) || error.problem === "pairingFailed")) {

@@ -10,7 +10,8 @@ export async function unlessLockedOut<T>(
   offerPin: () => Promise<T>,
 ): Promise<T> {
   const { from, until } = lockouts.get(serial);
-  if (clock.now() >= from && clock.now() < until) throw new CoverError("locked", (until - clock.now()) / 1000);
+  if (clock.now() >= from && clock.now() < until)
+    throw new CoverError("locked", (until - clock.now()) / 1000);
   try {
     return await offerPin();
   } catch (error) {

@@ -1,0 +1,2 @@
+export const SESSION_TOKEN = "session-token";
+export const APP_PIN = "app-pin";
