@@ -1,0 +1,20 @@
+/** The truck's own colours, which are the same under both palettes. */
+export const PAINT = {
+  highlight: "#8B9097",
+  body: "#6C7178",
+  shade: "#52565C",
+  trim: "#34373B",
+  glass: "#171B21",
+  liner: "#1C1D1F",
+  floor: "#2A2B2E",
+  black: "#0B0B0C",
+  slat: "#26272A",
+  slatShine: "#484A4F",
+  canvas: "#D9901A",
+  crate: "#8A6A44",
+  crateShade: "#664D30",
+  lampOff: "#6B211C",
+  lampOn: "#FF3B2F",
+  whiteOff: "#5D6066",
+  whiteOn: "#FFF8E3",
+};
