@@ -1,0 +1,77 @@
+import type { Vehicle } from "@bedroll/contract";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import { Button, type ButtonProps } from "../../Components/Button";
+import { EmptyState } from "../../Components/EmptyState";
+import { PageFrame } from "../../Components/PageFrame";
+import { Section } from "../../Components/Section";
+import { NotLoaded, StaleBanner } from "../../Components/StaleBanner";
+import { TabTitle } from "../../Components/TitleBar";
+import { TruckBed } from "../../Components/TruckBed/TruckBed";
+import { useGarage } from "../../hooks/useGarage";
+import type { Navigation } from "../routeParams";
+import { VehicleCard } from "./VehicleCard";
+import { VehicleSheet, type VehicleTask } from "./VehicleSheet";
+
+export function Garage(): ReactNode {
+  const navigation = useNavigation<Navigation>();
+  const { vehicles, freshness } = useGarage();
+  const [editing, setEditing] = useState<{ vehicle: Vehicle; task: VehicleTask } | null>(null);
+  const add: ButtonProps = {
+    label: "Add cover",
+    icon: "add",
+    onPress: () => navigation.navigate("AddCover"),
+  };
+
+  return (
+    <PageFrame header={<TabTitle title="Garage" />}>
+      {vehicles ? (
+        <StaleBanner freshness={freshness} offlineText="Your covers still work over Bluetooth." />
+      ) : (
+        <NotLoaded freshness={freshness} />
+      )}
+      {vehicles?.length === 0 && (
+        <EmptyState
+          picture={<ShowTruck />}
+          title="No covers yet"
+          text="Stand by your truck with the PIN from the cover's manual."
+          action={add}
+        />
+      )}
+      {vehicles && vehicles.length > 0 && (
+        <>
+          <Section>
+            {vehicles.map((vehicle) => (
+              <VehicleCard
+                key={vehicle.id}
+                vehicle={vehicle}
+                onOpen={() => navigation.navigate("Control", { vehicleId: vehicle.id })}
+                onTask={(task) => setEditing({ vehicle, task })}
+              />
+            ))}
+          </Section>
+          <Button {...add} look="secondary" />
+        </>
+      )}
+      {editing && (
+        <VehicleSheet
+          {...editing}
+          onTask={(task) => setEditing({ ...editing, task })}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </PageFrame>
+  );
+}
+
+function ShowTruck(): ReactNode {
+  return (
+    <View style={styles.truck}>
+      <TruckBed position={useSharedValue(55)} red white={false} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ truck: { width: 200, height: 188 } });

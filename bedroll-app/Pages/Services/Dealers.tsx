@@ -1,0 +1,73 @@
+import { DEALERS_MAX, type Dealer } from "@bedroll/contract";
+import { memo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../Components/Button";
+import { EmptyState } from "../../Components/EmptyState";
+import { PageFrame } from "../../Components/PageFrame";
+import { Card, RowLine } from "../../Components/Row";
+import { SearchBox } from "../../Components/SearchBox";
+import { Section } from "../../Components/Section";
+import { NotLoaded, StaleBanner } from "../../Components/StaleBanner";
+import { TitleBar } from "../../Components/TitleBar";
+import { Words } from "../../Components/Words";
+import { SPACE } from "../../helper/tokens";
+import { useDealers } from "../../hooks/useDirectory";
+import { useHandoff } from "../../hooks/useHandoff";
+
+export function Dealers(): ReactNode {
+  const [typed, setTyped] = useState("");
+  const { dealers, freshness } = useDealers(typed);
+  return (
+    <PageFrame header={<TitleBar title="Dealers" />}>
+      <SearchBox label="Search by name or city" value={typed} onChange={setTyped} />
+      {dealers ? (
+        <StaleBanner freshness={freshness} offlineText="Showing the dealers saved on this phone." />
+      ) : (
+        <NotLoaded freshness={freshness} />
+      )}
+      {dealers?.length === 0 && (
+        <EmptyState
+          icon="location-outline"
+          title="No dealers found"
+          text="Try a nearby city, or part of the name."
+        />
+      )}
+      <Section>
+        {dealers?.map((dealer) => (
+          <DealerCard key={dealer.id} {...dealer} />
+        ))}
+      </Section>
+      {dealers?.length === DEALERS_MAX && (
+        <Words tone="muted" centered>
+          These are the first {DEALERS_MAX}. Search to narrow them down.
+        </Words>
+      )}
+    </PageFrame>
+  );
+}
+
+const DealerCard = memo(function DealerCard({ name, city, phone, lat, lng }: Dealer): ReactNode {
+  const handOff = useHandoff();
+  return (
+    <Card>
+      <RowLine label={name} note={`${city}\n${phone}`}>
+        <View style={styles.actions}>
+          <IconButton
+            label={`Call ${name}`}
+            icon="call"
+            tone="accent"
+            onPress={() => handOff((handoff) => handoff.call(phone))}
+          />
+          <IconButton
+            label={`Directions to ${name}`}
+            icon="navigate"
+            tone="accent"
+            onPress={() => handOff((handoff) => handoff.directions(lat, lng))}
+          />
+        </View>
+      </RowLine>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ actions: { flexDirection: "row", marginHorizontal: -SPACE.md } });
