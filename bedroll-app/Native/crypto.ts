@@ -1,0 +1,7 @@
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
+import type { Crypto } from "../Ports/Crypto";
+
+export const crypto: Crypto = {
+  randomId: randomUUID,
+  sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+};
