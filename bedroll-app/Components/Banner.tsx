@@ -10,7 +10,7 @@ interface Props {
   icon: IconName;
   title?: string;
   text: string;
-  /** Red, which is kept for a cover that has stopped. */
+  /** Red, which is kept for obstacles. */
   urgent?: boolean;
   busy?: boolean;
   action?: ButtonProps;
@@ -27,15 +27,17 @@ export function Banner({ icon, title, text, urgent, busy, action, trailing }: Pr
         <Icon name={icon} tone={urgent ? "onRed" : "accent"} size={24} busy={busy} />
         <View accessible style={styles.words}>
           {title !== undefined && (
-            <Words kind="row" tone={tone}>
+            <Words kind="row" tone={tone} tight>
               {title}
             </Words>
           )}
-          <Words tone={tone}>{text}</Words>
+          <Words tone={tone} tight={title !== undefined}>
+            {text}
+          </Words>
         </View>
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {action && <Button look={urgent ? "secondary" : "primary"} {...action} />}
+      {action && <Button tight {...action} />}
     </View>
   );
 }

@@ -19,9 +19,18 @@ export interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  tight?: boolean;
 }
 
-export function Button({ label, onPress, look = "primary", icon, busy, disabled }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  look = "primary",
+  icon,
+  busy,
+  disabled,
+  tight,
+}: ButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -32,7 +41,7 @@ export function Button({ label, onPress, look = "primary", icon, busy, disabled 
       style={[styles.button, styles[look]]}
     >
       {(icon || busy) && <Icon name={icon ?? "ellipse"} tone={TONES[look]} busy={busy} />}
-      <Words kind="row" tone={TONES[look]} centered style={styles.label}>
+      <Words kind="row" tone={TONES[look]} tight={tight} centered style={styles.label}>
         {label}
       </Words>
     </Touchable>

@@ -42,7 +42,7 @@ const useStyles = themed((palette) => ({
   choices: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm, marginBottom: SPACE.xs },
   choice: {
     flexGrow: 1,
-    minWidth: "31%",
+    flexBasis: "30%",
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.row,
     backgroundColor: palette.raised,

@@ -7,7 +7,7 @@ import { Words } from "./Words";
 interface Props {
   label: string;
   value: string | undefined;
-  ring: "amber" | "text" | "danger";
+  ring: "amber" | "muted" | "danger";
 }
 
 export function CounterCircle({ label, value, ring }: Props): ReactNode {

@@ -38,7 +38,14 @@ export function PillTabs({ state, descriptors, navigation, insets }: BottomTabBa
               )}
             </View>
             {focused && (
-              <Words kind="label" tone="onAmber" tight numberOfLines={1} style={styles.label}>
+              <Words
+                kind="label"
+                tone="onAmber"
+                tight
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
                 {name}
               </Words>
             )}
@@ -72,9 +79,9 @@ const useStyles = themed((palette) => ({
   pill: {
     flexShrink: 1,
     paddingHorizontal: SPACE.xs,
+    minWidth: 104,
     borderRadius: RADIUS.pill,
     backgroundColor: palette.amber,
-    flexGrow: 2,
   },
   label: { flexShrink: 1 },
   badge: {

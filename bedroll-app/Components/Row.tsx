@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { RADIUS, SPACE, type Tone } from "../helper/tokens";
 import { themed } from "../Providers/Palette";
 import { Icon, type IconName } from "./Icon";
-import { Words } from "./Words";
+import { useHugeText, Words } from "./Words";
 
 export interface RowProps {
   label: string;
@@ -22,9 +22,10 @@ export function RowLine({
   children,
 }: RowProps & { tone?: Tone; children?: ReactNode }): ReactNode {
   const styles = useRowStyles();
+  const hugeText = useHugeText();
   return (
     <View style={styles.line}>
-      {icon && <Icon name={icon} tone={disabled ? "muted" : tone} />}
+      {icon && !hugeText && <Icon name={icon} tone={disabled ? "muted" : tone} />}
       <View style={styles.words}>
         <Words kind="row" tone={disabled ? "muted" : tone}>
           {label}

@@ -27,7 +27,7 @@ export function StaleBanner({
     <Banner
       icon={offline ? "cloud-offline-outline" : "alert-circle-outline"}
       title={offline ? "Offline" : "Couldn't refresh"}
-      text={(offline && offlineText) || `Last updated ${formatMoment(updatedAt)}`}
+      text={(offline && offlineText) || `Updated ${formatMoment(updatedAt)}`}
       busy={retrying}
       trailing={<IconButton label="Try again" icon="refresh" onPress={retry} />}
     />

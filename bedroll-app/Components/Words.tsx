@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, type TextProps } from "react-native";
 import { TIGHT_TEXT_SCALE, TYPE, type Tone } from "../helper/tokens";
 import { usePalette } from "../Providers/Palette";
 
@@ -28,5 +28,8 @@ export function Words({
     />
   );
 }
+
+/** Text is so large that pictures beside it should give up their room. */
+export const useHugeText = (): boolean => useWindowDimensions().fontScale > 1.5;
 
 const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: "center" } });

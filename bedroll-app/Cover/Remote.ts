@@ -54,7 +54,7 @@ export class Remote {
   constructor(private readonly parts: LinkParts) {
     this.dialer = new Dialer(parts, {
       onState: (link) => this.live.setState({ link, ...UNLINKED }),
-      onSession: (target, session) => this.goLive(target, session),
+      onSession: (target, session, redial) => this.goLive(target, session, redial),
     });
   }
 
@@ -104,7 +104,7 @@ export class Remote {
     this.dialer.dispose();
   }
 
-  private goLive({ id, serial }: Target, session: Session): void {
+  private goLive({ id, serial }: Target, session: Session, redial: () => void): void {
     const { ports, stores } = this.parts;
     const obstacles = this.obstacles.get(id) ?? new ObstacleMemory(stores.lastSeen.get(id).status);
     this.obstacles.set(id, obstacles);
@@ -137,8 +137,9 @@ export class Remote {
     session.events.on("end", () => {
       stopWatchingScreen();
       this.current = null;
-      this.live.setState(UNLINKED);
+      this.live.setState({ link: "idle", ...UNLINKED });
       this.events.emit("unlinked", line);
+      redial();
     });
     if (session.status) hear(session.status);
     if (!session.ended) this.events.emit("linked", line);

@@ -65,4 +65,4 @@ export const TIGHT_TEXT_SCALE = 1.3;
 
 /** A cover unrolling from its coil, slat by slat: a stroke 8 wide in a box of 100. */
 export const LOGO_PATH =
-  "M31 50 a6.5 6.5 0 0 0 0 13 a19.5 19.5 0 0 0 0 -39 a26 26 0 0 0 0 52 H60 M72 76 H77 M89 76 H94";
+  "M31 50 a6.5 6.5 0 0 0 0 -13 a13 13 0 0 0 0 26 a19.5 19.5 0 0 0 0 -39 a26 26 0 0 0 0 52 H60 M72 76 H77 M89 76 H94";

@@ -6,7 +6,7 @@ import { themed } from "../../Providers/Palette";
 import { Words } from "../Words";
 import { Inline } from "./Inline";
 
-const COLUMN_WIDTH = 112;
+const COLUMN_WIDTH = 96;
 
 /** Columns grow with the text size, and the table scrolls sideways when they no longer fit. */
 export function Table({ table }: { table: Tokens.Table }): ReactNode {

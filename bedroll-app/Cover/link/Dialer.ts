@@ -9,7 +9,8 @@ const LONGEST_BACK_OFF_MS = 8000;
 
 interface DialerEvents {
   onState(state: LinkState): void;
-  onSession(target: Target, session: Session): void;
+  /** `redial` is to be called once the session has ended and been cleared away. */
+  onSession(target: Target, session: Session, redial: () => void): void;
 }
 
 /** Keeps one link up to the chosen cover for as long as the app is on screen. */
@@ -98,12 +99,11 @@ export class Dialer {
       const session = await dial(parts, target, { signal: call.signal, asked, typedPin, onStage });
       if (session.ended) throw new CoverError("disconnected");
       this.state = "live";
-      session.events.on("end", () => {
+      this.events.onSession(target, session, () => {
         if (call !== this.call) return;
         this.rest();
         this.resume();
       });
-      this.events.onSession(target, session);
       return null;
     } catch (error) {
       if (call === this.call) this.fail(target, error);

@@ -14,6 +14,7 @@ export function CoverPinForm({
   const form = useCoverPinForm(serial, {
     schema: coverPinSchema,
     blank: { pin: "" },
+    blame: { bad_pin: "pin" },
     onSubmit: ({ pin }) => onPin(pin),
   });
   return (

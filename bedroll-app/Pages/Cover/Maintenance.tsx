@@ -34,7 +34,7 @@ export function Maintenance({ vehicle }: VehiclePageProps): ReactNode {
           note={
             shareLog.busy
               ? `Reading the log: ${shareLog.entriesRead} entries`
-              : "Everything the cover has recorded, as a text file"
+              : "The cover's own record, as a text file"
           }
           trailing="share-outline"
           disabled={!isLive}
@@ -63,7 +63,7 @@ function Counters({ vehicleId, isLive }: { vehicleId: string; isLive: boolean })
         />
         <CounterCircle
           label="White bar hours"
-          ring="text"
+          ring="muted"
           value={counters && formatHours(counters.whiteSeconds)}
         />
         <CounterCircle

@@ -5,7 +5,7 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 import { IconButton } from "../../Components/Button";
 import { Icon } from "../../Components/Icon";
 import { Touchable } from "../../Components/Touchable";
-import { Words } from "../../Components/Words";
+import { useHugeText, Words } from "../../Components/Words";
 import { RADIUS, SPACE } from "../../helper/tokens";
 import { useLink } from "../../hooks/useCover";
 import { useVehicleSummary } from "../../hooks/useVehicleSummary";
@@ -26,6 +26,7 @@ interface Props {
 
 export function VehicleCard({ vehicle, onOpen, onTask }: Props): ReactNode {
   const styles = useStyles();
+  const hugeText = useHugeText();
   const summary = useVehicleSummary(vehicle);
   const isLive = useLink(vehicle.id) === "live";
   // The release that ends a swipe also counts as a press.
@@ -63,9 +64,11 @@ export function VehicleCard({ vehicle, onOpen, onTask }: Props): ReactNode {
       childrenContainerStyle={styles.card}
     >
       <Touchable onPress={() => swiped || onOpen()} style={styles.main}>
-        <View style={styles.truck}>
-          <LiveTruck vehicleId={vehicle.id} />
-        </View>
+        {!hugeText && (
+          <View style={styles.truck}>
+            <LiveTruck vehicleId={vehicle.id} />
+          </View>
+        )}
         <View style={styles.words}>
           <Words kind="section">{vehicle.name}</Words>
           <Words kind="caption" tone="muted">
@@ -95,7 +98,7 @@ const useStyles = themed((palette) => ({
     alignItems: "center",
     gap: SPACE.md,
     paddingVertical: SPACE.lg,
-    paddingLeft: SPACE.md,
+    paddingLeft: SPACE.lg,
   },
   truck: { width: 76, height: 72 },
   words: { flex: 1, gap: 2 },

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { Brand } from "../../Components/Brand";
 import { Button } from "../../Components/Button";
 import { PageFrame } from "../../Components/PageFrame";
+import { TabTitle } from "../../Components/TitleBar";
+import { Words } from "../../Components/Words";
 import { useAccount } from "../../Providers/contexts";
 import { BiometricRow } from "./BiometricRow";
 import { NewPinForm } from "./NewPinForm";
@@ -11,15 +12,19 @@ export function LockSetup(): ReactNode {
   const { lock } = useAccount();
   const { biometric } = useStore(lock.settings);
   const finish = (): void => lock.finishSetup();
+  const header = (
+    <TabTitle title="App lock">
+      <Button label={biometric ? "Done" : "Skip"} look="secondary" tight onPress={finish} />
+    </TabTitle>
+  );
   return (
-    <PageFrame layout="centered">
-      <Brand
-        title="App lock"
-        text="Optional. It stops anyone else holding your phone from opening your truck."
-      />
+    <PageFrame header={header}>
+      <Words tone="muted">
+        A lock stops anyone else who holds your phone from opening your truck. You can also add one later,
+        under Account.
+      </Words>
       <BiometricRow />
       <NewPinForm onSaved={finish} />
-      <Button label={biometric ? "Continue without a PIN" : "Skip"} look="secondary" onPress={finish} />
     </PageFrame>
   );
 }

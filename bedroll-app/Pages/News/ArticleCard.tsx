@@ -4,7 +4,7 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Picture } from "../../Components/Picture";
 import { Touchable } from "../../Components/Touchable";
-import { Words } from "../../Components/Words";
+import { useHugeText, Words } from "../../Components/Words";
 import { excerptOf } from "../../helper/articleText";
 import { formatDay } from "../../helper/format";
 import { RADIUS, SPACE } from "../../helper/tokens";
@@ -21,6 +21,7 @@ export const ArticleCard = memo(function ArticleCard({
 }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation<Navigation>();
+  const hugeText = useHugeText();
   const isUnread = useIsUnread(item.id);
   return (
     <Touchable
@@ -28,7 +29,7 @@ export const ArticleCard = memo(function ArticleCard({
       onPress={() => navigation.navigate("Article", { newsId: item.id })}
       style={[styles.card, !lead && styles.row]}
     >
-      <Picture url={item.imageUrl} style={!lead && styles.thumbnail} />
+      {(lead || !hugeText) && <Picture url={item.imageUrl} style={!lead && styles.thumbnail} />}
       <View style={lead ? styles.leadWords : styles.rowWords}>
         <Words kind="caption" tone="muted">
           {isUnread && (

@@ -26,7 +26,7 @@ export function News(): ReactNode {
 
   const title = (
     <TabTitle title="News">
-      {hasUnread && <Button label="Mark all read" look="quiet" onPress={() => news.markAllRead()} />}
+      {hasUnread && <Button label="Mark all read" tight look="quiet" onPress={() => news.markAllRead()} />}
     </TabTitle>
   );
   return (
@@ -66,7 +66,7 @@ export function News(): ReactNode {
         )}
         {!q && feed.heldBack > 0 && (
           <View style={styles.pill}>
-            <Button label="New articles" icon="arrow-up" onPress={() => news.showHeldBack()} />
+            <Button label="New articles" tight icon="arrow-up" onPress={() => news.showHeldBack()} />
           </View>
         )}
       </View>

@@ -1,9 +1,7 @@
 import type { Vehicle } from "@bedroll/contract";
 import type { ReactNode } from "react";
-import { Button } from "../../Components/Button";
 import { EmptyState } from "../../Components/EmptyState";
 import { PopUp } from "../../Components/PopUp";
-import { Words } from "../../Components/Words";
 import { ALERT_WORDS } from "../../helper/coverWords";
 import { useDueAlert } from "../../hooks/useMaintenance";
 import { useAccount } from "../../Providers/contexts";
@@ -16,14 +14,14 @@ export function AlertPopUp({ vehicle }: { vehicle: Vehicle }): ReactNode {
   if (!type) return null;
 
   const { title, advice } = ALERT_WORDS[type];
-  const close = (): void => alerts.acknowledge(vehicle.id, type);
   return (
-    <PopUp label={title} onClose={close}>
+    <PopUp
+      key={type}
+      label={title}
+      footnote={`It stays under Maintenance for ${vehicle.name}.`}
+      onClose={() => alerts.acknowledge(vehicle.id, type)}
+    >
       <EmptyState icon={ICONS[type]} title={title} text={advice} />
-      <Button label="OK" onPress={close} />
-      <Words kind="caption" tone="muted" centered>
-        It stays under Maintenance for {vehicle.name}.
-      </Words>
     </PopUp>
   );
 }

@@ -47,7 +47,7 @@ export function CoverWatch({ vehicle, onControl }: { vehicle: Vehicle; onControl
           </Words>
         </PositionBar>
       </View>
-      <Button label="Pause" onPress={() => press("pause")} />
+      <Button label="Pause" tight onPress={() => press("pause")} />
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function Control({ vehicle }: VehiclePageProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  above: { flex: 3, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-  below: { flex: 2 },
+  above: { flex: 2, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  below: { flex: 1 },
   list: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
 });

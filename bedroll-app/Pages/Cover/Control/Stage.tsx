@@ -1,5 +1,5 @@
 import type { Vehicle } from "@bedroll/contract";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Banner } from "../../../Components/Banner";
 import { useCover, useLive } from "../../../hooks/useCover";
@@ -7,6 +7,8 @@ import { useAccount } from "../../../Providers/contexts";
 import { LinkBanner } from "../LinkBanner";
 import { LiveTruck } from "../LiveTruck";
 import { ObstacleBanner } from "../ObstacleBanner";
+
+const SMALLEST_TRUCK = 72;
 
 /** The truck, in whatever room the banners leave it. */
 export function Stage({ vehicle }: { vehicle: Vehicle }): ReactNode {
@@ -16,6 +18,7 @@ export function Stage({ vehicle }: { vehicle: Vehicle }): ReactNode {
     motorFailed,
     obstacles,
   }));
+  const [hasRoom, setHasRoom] = useState(true);
 
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.stage}>
@@ -25,15 +28,17 @@ export function Stage({ vehicle }: { vehicle: Vehicle }): ReactNode {
       )}
       {motorFailed && (
         <Banner
-          urgent
           icon="construct"
           title="Motor failure"
           text="Open and Close are off. Reconnect to check the motor again."
           action={{ label: "Reconnect", onPress: () => remote.reconnect() }}
         />
       )}
-      <View style={styles.room}>
-        <View style={[styles.truck, !isLive && styles.unlinked]}>
+      <View
+        onLayout={({ nativeEvent }) => setHasRoom(nativeEvent.layout.height >= SMALLEST_TRUCK)}
+        style={styles.room}
+      >
+        <View style={[styles.truck, !isLive && styles.unlinked, !hasRoom && styles.hidden]}>
           <LiveTruck vehicleId={vehicle.id} />
         </View>
       </View>
@@ -46,4 +51,5 @@ const styles = StyleSheet.create({
   room: { flexGrow: 1, overflow: "hidden" },
   truck: { ...StyleSheet.absoluteFill, top: 8 },
   unlinked: { opacity: 0.45 },
+  hidden: { opacity: 0 },
 });

@@ -22,7 +22,7 @@ export function RemotesSection({ vehicle, disabled }: { vehicle: Vehicle; disabl
       <SwitchRow
         label="Double-click"
         icon="radio-button-on-outline"
-        note={bar ?? "A fob's Open and Close need two presses"}
+        note={bar ?? "Fob buttons need two presses"}
         {...doubleClick}
         disabled={doubleClick.disabled || bar !== undefined}
       />

@@ -45,7 +45,7 @@ export function AddCover({ navigation }: PageProps<"AddCover">): ReactNode {
             note={
               introduced
                 ? `${introduced.info.model} · firmware ${introduced.info.firmware}`
-                : `Serial ${chosen.serial}`
+                : `${chosen.signal} signal`
             }
           />
         </Card>
