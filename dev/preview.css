@@ -33,25 +33,29 @@
 }
 
 .workbench {
+  display: flex;
   flex: 0 1 720px;
-  max-height: calc(100vh - 24px);
+  flex-wrap: wrap;
+  column-gap: 14px;
+  height: min(860px, 100vh - 24px);
   overflow: auto;
   color: CanvasText;
 }
 
 .workbench > div {
-  columns: 320px;
+  flex: 1 1 290px;
+  min-width: 0;
 }
 
 .workbench section {
   display: flex;
   flex-wrap: wrap;
+  align-items: center;
   gap: 8px 12px;
   margin-bottom: 14px;
   padding: 14px;
   border-radius: 12px;
   background: Canvas;
-  break-inside: avoid;
 }
 
 .workbench :is(h2, p, ul, pre) {
@@ -94,7 +98,7 @@
   }
 
   .workbench {
-    max-height: none;
+    height: auto;
     padding: 12px;
   }
 }

@@ -29,13 +29,13 @@ export class Garage {
 
   async add(fields: NewVehicle): Promise<Vehicle> {
     const added = await this.api.send<Vehicle>("POST", "/vehicles", fields);
-    this.edit((vehicles) => (this.find(added.id) ? vehicles : [...vehicles, added]));
+    await this.edit((vehicles) => (this.find(added.id) ? vehicles : [...vehicles, added]));
     return added;
   }
 
   async change(id: string, change: VehicleChange): Promise<void> {
     await this.api.send("PATCH", `/vehicles/${id}`, change);
-    this.edit((vehicles) =>
+    await this.edit((vehicles) =>
       vehicles.map((vehicle) => (vehicle.id === id ? { ...vehicle, ...change } : vehicle)),
     );
   }
@@ -44,13 +44,16 @@ export class Garage {
     await this.api.send("DELETE", `/vehicles/${id}`).catch((error: unknown) => {
       if (!refusedWith(error, "not_found")) throw error;
     });
-    this.edit((vehicles) => vehicles.filter((vehicle) => vehicle.id !== id));
+    await this.edit((vehicles) => vehicles.filter((vehicle) => vehicle.id !== id));
   }
 
-  private edit(change: (vehicles: Vehicle[]) => Vehicle[]): void {
+  private async edit(change: (vehicles: Vehicle[]) => Vehicle[]): Promise<void> {
     const { queryKey } = this.query;
-    this.queries.setQueryData(queryKey, (vehicles) => vehicles && change(vehicles));
-    // A list already on its way may predate this change, so ask again.
-    void this.queries.refetchQueries({ queryKey, fetchStatus: "fetching" });
+    // A list already on its way may predate this change, so it is asked for again.
+    const wasFetching = this.queries.isFetching({ queryKey }) > 0;
+    await this.queries.cancelQueries({ queryKey });
+    const edited = this.queries.setQueryData(queryKey, (vehicles) => vehicles && change(vehicles));
+    if (!edited) await this.queries.fetchQuery(this.query);
+    else if (wasFetching) void this.queries.refetchQueries({ queryKey });
   }
 }

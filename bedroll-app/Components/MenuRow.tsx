@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Icon, type IconName } from "./Icon";
-import { RowLine, useRowStyles, type RowProps } from "./Row";
+import { RowLine, spokenName, useRowStyles, type RowProps } from "./Row";
 import { Touchable } from "./Touchable";
 
 interface Props extends RowProps {
@@ -20,8 +20,8 @@ export function MenuRow({
 }: Props): ReactNode {
   return (
     <Touchable
-      aria-label={row.label}
-      accessibilityHint={row.note}
+      aria-label={spokenName(row)}
+
       aria-busy={busy}
       disabled={row.disabled || busy}
       undimmed

@@ -27,16 +27,7 @@ export function PillTabs({ state, descriptors, navigation, insets }: BottomTabBa
             onPress={open}
             style={[styles.tab, focused && styles.pill]}
           >
-            <View>
-              {tabBarIcon?.({ focused, color: "", size: 24 })}
-              {tabBarBadge !== undefined && (
-                <View style={styles.badge}>
-                  <Words kind="caption" tone="page" tight centered numberOfLines={1}>
-                    {tabBarBadge}
-                  </Words>
-                </View>
-              )}
-            </View>
+            {tabBarIcon?.({ focused, color: "", size: 24 })}
             {focused && (
               <Words
                 kind="label"
@@ -48,6 +39,13 @@ export function PillTabs({ state, descriptors, navigation, insets }: BottomTabBa
               >
                 {name}
               </Words>
+            )}
+            {tabBarBadge !== undefined && (
+              <View style={[styles.badge, !focused && styles.overIcon]}>
+                <Words kind="caption" tone="page" tight centered numberOfLines={1}>
+                  {tabBarBadge}
+                </Words>
+              </View>
             )}
           </Touchable>
         );
@@ -84,10 +82,8 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.amber,
   },
   label: { flexShrink: 1 },
+  overIcon: { position: "absolute", top: 2, left: "50%" },
   badge: {
-    position: "absolute",
-    bottom: 15,
-    left: 12,
     minWidth: 18,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.pill,

@@ -12,6 +12,8 @@ export interface RowProps {
   disabled?: boolean;
 }
 
+export const spokenName = ({ label, note }: RowProps): string => (note ? `${label}, ${note}` : label);
+
 /** The line that every kind of row starts with. Its children trail the label. */
 export function RowLine({
   label,

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { RADIUS } from "../helper/tokens";
 import { themed } from "../Providers/Palette";
-import { RowLine, useRowStyles, type RowProps } from "./Row";
+import { RowLine, spokenName, useRowStyles, type RowProps } from "./Row";
 import { Touchable } from "./Touchable";
 
 const TRAVEL = 20;
@@ -22,9 +22,9 @@ export function SwitchRow({ value = false, onChange, ...row }: SwitchProps): Rea
   return (
     <Touchable
       role="switch"
-      aria-label={row.label}
+      aria-label={spokenName(row)}
       aria-checked={value}
-      accessibilityHint={row.note}
+
       disabled={row.disabled}
       undimmed
       onPress={() => onChange?.(!value)}

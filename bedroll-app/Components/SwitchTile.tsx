@@ -16,7 +16,6 @@ interface Props extends SwitchProps {
 export function SwitchTile({
   label,
   icon,
-  note,
   value = false,
   disabled,
   litTone = "accent",
@@ -30,7 +29,7 @@ export function SwitchTile({
       role="switch"
       aria-label={label}
       aria-checked={value}
-      accessibilityHint={note}
+
       disabled={disabled}
       onPress={() => onChange?.(!value)}
       style={[styles.tile, value && { borderColor: palette[litTone] }]}

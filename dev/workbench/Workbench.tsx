@@ -22,6 +22,8 @@ export function Workbench(): ReactNode {
       <div>
         <CoverPanel />
         <SystemPanel />
+      </div>
+      <div>
         <NoticePanel />
         <ServerPanel />
       </div>

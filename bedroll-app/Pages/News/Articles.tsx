@@ -11,6 +11,7 @@ import { SPACE } from "../../helper/tokens";
 import type { Action } from "../../hooks/useAction";
 import type { ArticleList } from "../../hooks/useNewsFeed";
 import { ArticleCard, ArticleSkeletons } from "./ArticleCard";
+import { useKeptPlace } from "./useKeptPlace";
 
 interface Props {
   list: ArticleList;
@@ -24,6 +25,7 @@ export function Articles({ list, empty, lead = false, pull }: Props): ReactNode 
   const { items, freshness, older, loadOlder } = list;
   const ref = useRef<FlashListRef<NewsItem>>(null);
   useScrollToTop(ref);
+  const keptPlace = useKeptPlace(ref);
 
   const notLoaded = (
     <NotLoaded freshness={freshness}>
@@ -33,6 +35,7 @@ export function Articles({ list, empty, lead = false, pull }: Props): ReactNode 
   return (
     <FlashList
       ref={ref}
+      {...keptPlace}
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={(_item, index) => (lead && index === 0 ? "lead" : "row")}
@@ -65,6 +68,6 @@ function OlderRow({ failed, onRetry }: { failed: boolean; onRetry(): void }): Re
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  content: { paddingHorizontal: SPACE.lg },
   older: { alignItems: "center", gap: SPACE.sm, padding: SPACE.lg },
 });
