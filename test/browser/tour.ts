@@ -1,4 +1,5 @@
-import { PASSWORD, SERIALS } from "./Phone";
+import { PASSWORD } from "../server/Caller";
+import { SERIALS } from "./Phone";
 
 /** Each tour walks through screens and states, and calls `stop(name)` at every one. */
 export const TOURS = {

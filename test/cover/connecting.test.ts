@@ -190,3 +190,14 @@ test("1,000 reconnects leave no listener or timer behind", async () => {
   await rig.wait(0);
   expect(held()).toEqual([0, 0, 0, 0]);
 });
+
+test("a stop that was missed off screen is learnt on returning", async () => {
+  const rig = await Rig.live();
+  await rig.finish(rig.press("open"));
+  rig.phone.setOnScreen(false);
+  rig.lose(() => !rig.phone.onScreen);
+  rig.cover.firmware.pause();
+  rig.phone.setOnScreen(true);
+  await rig.wait(20);
+  expect(rig.state.status.motion).toBe("paused");
+});

@@ -38,7 +38,11 @@ const GUARDS = {
   "4: a newer press ends its retry": ["MotionRules", "!isRetry || this.newest === press", "true"],
   "5: moving the other way": ["MotionRules", "this.status?.motion === SHOWN_AS[move] || ", ""],
   "5: just told to": ["MotionRules", " || this.justTold() === move", ""],
-  "5: waits for the Pause": ["MotionRules", "await this.pause(press);", "this.pause(press).catch(() => {});"],
+  "5: waits for the Pause": [
+    "MotionRules",
+    "await this.pause(press);",
+    'await Promise.race([this.pause(press), ...(button === "pause" ? [] : [0])]);',
+  ],
   "5: not if the Pause fails": [
     "MotionRules",
     "await this.pause(press);",

@@ -173,3 +173,12 @@ test("a motor failure bars Open and Close, but not Pause, until a new connection
   expect(await rig.finish(rig.press("open"))).toBe("done");
   expect(rig.moves).toEqual(["pause", "open"]);
 });
+
+test("a retry never reverses a cover that is still reported moving the other way", async () => {
+  const rig = await Rig.live(({ cover }) => (cover.memory.pos = 90));
+  await rig.finish(rig.press("close"));
+  rig.lose(() => rig.cover.received.at(-1).cmd !== "pause");
+  rig.cover.firmware.pause = () => {}; // Answers, and coasts on without a word.
+  await rig.finish(rig.press("open"));
+  expect(rig.moves).toEqual(["close", "pause", "open"]);
+});

@@ -1,0 +1,42 @@
+import axe from "axe-core";
+import { expect } from "vitest";
+import { test } from "./fixtures";
+import { TOURS } from "./tour";
+
+/** Runs in the page. */
+async function findFaults() {
+  const phone = document.querySelector(".phone");
+  const { violations } = await window.axe.run(phone, { resultTypes: ["violations"] });
+  const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+  const controls = [
+    ...phone.querySelectorAll("[role=button], [role=switch], [role=tab], [role=radio], input"),
+  ];
+  const small = controls.filter(
+    ({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 48,
+  );
+  return [
+    ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`),
+    ...small.map(({ outerHTML }) => `under 48 pt: ${outerHTML}`),
+  ];
+}
+
+test.for(Object.keys(TOURS))(
+  "axe finds nothing serious on the %s tour, in either palette",
+  async (tour, { openPhone }) => {
+    const phone = await openPhone({ viewport: { width: 320, height: 568 }, reducedMotion: "reduce" });
+    const faults = [];
+    await TOURS[tour](phone, async (screen) => {
+      if (!(await phone.page.evaluate("Boolean(window.axe)"))) await phone.page.evaluate(axe.source);
+      for (const colorScheme of ["light", "dark"]) {
+        await phone.page.emulateMedia({ colorScheme });
+        await phone.page.evaluate(
+          "new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)))",
+        );
+        faults.push(
+          ...(await phone.page.evaluate(findFaults)).map((fault) => `${screen}, ${colorScheme}: ${fault}`),
+        );
+      }
+    });
+    expect(faults).toEqual([]);
+  },
+);
