@@ -37,6 +37,7 @@ export function Root({ ports }: { ports: Ports }): ReactNode {
     onlineManager.setEventListener((setOnline) => ports.network.watch(setOnline));
     focusManager.setEventListener((setFocused) => ports.presence.onChange(setFocused));
     void gate.start();
+    return () => gate.stop();
   }, [gate, ports]);
 
   return (

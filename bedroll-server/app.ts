@@ -20,7 +20,7 @@ const serializers = {
   res: ({ statusCode }: Response) => ({ statusCode }),
 };
 
-export function createApp(services: Services, trustProxy: false | number | string = false): Express {
+export function createApp(services: Services, trustProxy: number | string): Express {
   const limits = createLimits(services.stores);
   return express()
     .set("trust proxy", trustProxy)

@@ -6,7 +6,7 @@ interface Settings {
   SMTP_URL: string;
   MAIL_FROM: string;
   SUPPORT_EMAIL: string;
-  TRUST_PROXY: false | number | string;
+  TRUST_PROXY: number | string;
 }
 
 const required = Joi.string().trim().empty("").required();
@@ -21,14 +21,14 @@ const serverSettings = Joi.object<Settings>({
   SMTP_URL: address(/^smtps?:\/\//, "smtp:// or smtps://"),
   MAIL_FROM: required,
   SUPPORT_EMAIL: required.email({ tlds: false }),
-  // Trusting every proxy would let a caller choose the address that rate limits count.
+  // "On" means one proxy: trusting them all would let a caller choose the address that rate limits count.
   TRUST_PROXY: Joi.alternatives(
     Joi.number().integer().min(0),
-    Joi.string().insensitive().invalid("true", "on"),
+    Joi.boolean().truthy("on").falsy("off").cast("number"),
+    Joi.string(),
   )
-    .empty(Joi.string().insensitive().valid("", "off", "false"))
-    .default(false)
-    .messages({ "any.invalid": "{#label} must be the number of proxies, or their addresses" }),
+    .empty("")
+    .default(0),
 });
 
 function read<T>(schema: Joi.ObjectSchema<T>): T {

@@ -20,6 +20,7 @@ export class Gate {
 
   private readonly api: ApiClient;
   private readonly saved: StoreApi<{ user: User | null }>;
+  private runs = 0;
   private clearing: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly ports: Ports) {
@@ -28,11 +29,19 @@ export class Gate {
   }
 
   async start(): Promise<void> {
+    const run = ++this.runs;
     const { user } = this.saved.getState();
     const token = user && (await this.ports.secrets.get(SESSION_TOKEN).catch(this.ports.crashReports.report));
-    if (!this.state.getState().starting) return;
+    if (run !== this.runs) return;
     if (user && token) this.open({ user, token });
     else this.state.setState({ starting: false });
+  }
+
+  /** Android can unmount the app and keep its JavaScript running, which must not leave a link behind. */
+  stop(): void {
+    this.runs++;
+    this.state.getState().account?.close();
+    this.state.setState({ starting: true, account: null });
   }
 
   signUp(credentials: Credentials): Promise<void> {
@@ -83,7 +92,7 @@ export class Gate {
 
   /** The covers' PINs stay, for that account's next sign-in. */
   private clearPhone(): void {
-    const { keyValue, secrets, notifier, push, crashReports } = this.ports;
+    const { keyValue, secrets, notifier, push, handoff, crashReports } = this.ports;
     this.saved.setState({ user: null });
     eraseShelves(keyValue);
     const steps = [
@@ -91,6 +100,7 @@ export class Gate {
       secrets.remove(APP_PIN),
       push.unregister(),
       notifier.cancelAll(),
+      handoff.eraseSharedFiles(),
     ];
     this.clearing = Promise.all(steps.map((step) => step.catch(crashReports.report)));
   }

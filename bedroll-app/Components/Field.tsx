@@ -2,9 +2,10 @@ import { use, useState, type ReactNode } from "react";
 import { useController, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { RADIUS, SPACE, TARGET, TYPE } from "../helper/tokens";
+import { usePorts } from "../Providers/contexts";
 import { themed, usePalette } from "../Providers/Palette";
 import { IconButton } from "./Button";
-import { InputContext } from "./Sheet";
+import { InSheetContext } from "./Sheet";
 import { Words } from "./Words";
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -54,8 +55,12 @@ export function Field<Values extends FieldValues>({
 }: Props<Values>): ReactNode {
   const styles = useInputStyles();
   const palette = usePalette();
-  const Input = use(InputContext) ?? TextInput;
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { SheetInput } = usePorts().views;
+  const Input = use(InSheetContext) ? SheetInput : TextInput;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const isSecret = "secureTextEntry" in KINDS[kind];
@@ -68,12 +73,12 @@ export function Field<Values extends FieldValues>({
       </Words>
       <View style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}>
         <Input
-          ref={field.ref}
+          ref={ref}
           aria-label={label}
           aria-invalid={error !== undefined}
           accessibilityHint={error ?? hint}
-          value={field.value}
-          onChangeText={field.onChange}
+          value={value}
+          onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           enterKeyHint={next ? "next" : "done"}

@@ -3,15 +3,13 @@ import { createContext, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../helper/tokens";
-import type { Views } from "../Ports/Views";
-import { usePorts } from "../Providers/contexts";
 import { themed } from "../Providers/Palette";
 import { Button, type ButtonProps } from "./Button";
 import { Overlay } from "./Overlays";
 import { Words } from "./Words";
 
-/** Gives the fields inside a sheet the input that keeps it above the keyboard. */
-export const InputContext = createContext<Views["SheetInput"] | null>(null);
+/** Tells a field to use the input that keeps its sheet above the keyboard. */
+export const InSheetContext = createContext(false);
 
 export interface SheetProps {
   title: string;
@@ -29,7 +27,6 @@ export function Sheet({
 }: SheetProps & { cancelLook?: ButtonProps["look"]; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { SheetInput } = usePorts().views;
   return (
     <Overlay onClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
@@ -54,7 +51,7 @@ export function Sheet({
               {title}
             </Words>
             {text !== undefined && <Words tone="muted">{text}</Words>}
-            <InputContext value={SheetInput}>{children}</InputContext>
+            <InSheetContext value>{children}</InSheetContext>
             <Button label="Cancel" look={cancelLook} onPress={onClose} />
           </View>
         </BottomSheetScrollView>

@@ -66,6 +66,7 @@ export class Covers {
     for (const { id, serial } of removed) {
       this.vehicles.delete(id);
       stores.forget(id, serial);
+      ports.handoff.eraseSharedFiles().catch(ports.crashReports.report);
       for (const notice of [reminderNoticeId(id), obstacleNoticeId(id)]) {
         ports.notifier.cancel(notice).catch(ports.crashReports.report);
       }

@@ -4,7 +4,7 @@ import type { LinkParts } from "./link/dial";
 import type { LinkPorts } from "./link/Session";
 import type { Remote } from "./Remote";
 
-export type CoverPorts = LinkPorts & Pick<Ports, "feedback" | "notifier">;
+export type CoverPorts = LinkPorts & Pick<Ports, "feedback" | "handoff" | "notifier">;
 
 /** What each of the cover's features is built from. */
 export interface CoverParts extends LinkParts {

@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { openSettings, openURL, sendIntent } from "expo-linking";
 import { shareAsync } from "expo-sharing";
 import { openBrowserAsync } from "expo-web-browser";
@@ -9,6 +9,8 @@ const ANDROID_SETTINGS = {
   bluetooth: "android.settings.BLUETOOTH_SETTINGS",
   location: "android.settings.LOCATION_SOURCE_SETTINGS",
 };
+
+const sharedFiles = (): Directory => new Directory(Paths.cache, "shared");
 
 export const handoff: Handoff = {
   async browse(url) {
@@ -43,10 +45,14 @@ export const handoff: Handoff = {
     page === "app" || Platform.OS === "ios" ? openSettings() : sendIntent(ANDROID_SETTINGS[page]),
 
   async shareFile(name, text) {
-    // Left in the cache for the system to clear, since the receiving app may read it later.
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    // Not deleted afterwards, since the receiving app may read it later.
+    const file = new File(sharedFiles(), name);
+    file.create({ overwrite: true, intermediates: true });
     await file.write(text);
     await shareAsync(file.uri, { mimeType: "text/plain", UTI: "public.plain-text" });
+  },
+
+  async eraseSharedFiles() {
+    if (sharedFiles().exists) sharedFiles().delete();
   },
 };

@@ -10,4 +10,5 @@ export interface Handoff {
   settings(page: SettingsPage): Promise<void>;
   /** Writes a text file and opens the share sheet on it. */
   shareFile(name: string, text: string): Promise<void>;
+  eraseSharedFiles(): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { KeyValue } from "../Ports/KeyValue";
 
 /** Stored with every value. To change a stored shape, raise it and give `persist` a `migrate`. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 export type Shelf = Omit<KeyValue, "keys">;
 

@@ -64,6 +64,7 @@ const phone: Omit<Ports, "push"> = {
     email: async (to, subject, body) => record(`Email to ${to}: ${subject}: ${body}`),
     settings: async (page) => record(`System settings: ${page}`),
     shareFile: async (name, text) => system.setState({ sharedFile: { name, text } }),
+    eraseSharedFiles: async () => system.setState({ sharedFile: null }),
   },
 };
 

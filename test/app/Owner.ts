@@ -16,7 +16,7 @@ export class Owner {
     const owner = new Owner();
     owner.backend = await startBackend({ stores: owner.stores, log: pino({ level: "silent" }) });
     owner.phone.ports.build = { apiUrl: owner.backend.url };
-    onTestFinished(() => (owner.account?.close(), owner.backend.close()));
+    onTestFinished(() => (owner.gate.stop(), owner.backend.close()));
     await owner.launch();
     return owner;
   }
@@ -26,7 +26,7 @@ export class Owner {
   }
 
   async launch() {
-    this.account?.close();
+    this.gate?.stop();
     this.gate = new Gate(this.phone.ports);
     await this.gate.start();
   }

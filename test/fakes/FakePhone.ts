@@ -39,6 +39,7 @@ export class FakePhone {
         setFirmware: (tag) => (this.firmwareTag = tag),
       },
       feedback: { tap() {}, warn: () => this.vibrations++, announce: (text) => this.spoken.push(text) },
+      handoff: { eraseSharedFiles: async () => {} },
       push: { register: async () => "token", unregister: async () => {}, onMessage: () => () => {} },
       presence: {
         onScreen: () => this.onScreen,

@@ -41,11 +41,9 @@ async function cable() {
 }
 
 test("missing settings are all named", async () => {
-  const server = runServer({ MAIL_FROM: "hello@example.test", TRUST_PROXY: "true" });
+  const server = runServer({ MAIL_FROM: "hello@example.test" });
   expect(await server.exitCode).toBe(1);
-  expect(server.output).toMatch(
-    /DATABASE_URL is required.*SMTP_URL is required.*SUPPORT_EMAIL is required.*TRUST_PROXY/,
-  );
+  expect(server.output).toMatch(/DATABASE_URL is required.*SMTP_URL is required.*SUPPORT_EMAIL is required/);
 });
 
 test("PostgreSQL going away gives 503s, and the server recovers unaided", async () => {
@@ -73,6 +71,8 @@ test("two servers started together on an empty database share tokens and rate li
   await times(10, () => owner.logIn("not it"));
   owner.url = other.url;
   expect(await owner.status("GET /vehicles")).toBe(200);
+  expect((await new Caller(other.url).logIn("not it", owner.email)).status).toBe(401);
+  owner.address = `192.0.2.1, ${owner.address}`; // Only the proxy's own entry counts.
   expect((await owner.logIn("not it")).status).toBe(429);
 });
 

@@ -22,7 +22,7 @@ export const runServer = (settings) => run("bedroll-server/main.ts", [], setting
 /** What `npm run server` runs, once it is listening. */
 export async function startServer(DATABASE_URL, SMTP_URL) {
   const mail = { SMTP_URL, MAIL_FROM: "hello@example.test", SUPPORT_EMAIL: "support@example.test" };
-  const server = runServer({ DATABASE_URL, PORT: "0", TRUST_PROXY: "1", ...mail });
+  const server = runServer({ DATABASE_URL, PORT: "0", TRUST_PROXY: "on", ...mail });
   while (!server.output.includes("listening")) {
     if (server.child.exitCode !== null) throw new Error(server.output);
     await setTimeout(25);

@@ -35,6 +35,6 @@ export function toLinkError(error: unknown): LinkError {
     Number(iosErrorCode) === IOS_PAIRING_REMOVED;
   const codes = [errorCode, attErrorCode, androidErrorCode ?? iosErrorCode]
     .map((code) => code ?? "-")
-    .join("/");
+    .join(" ");
   return new LinkError(isPairing ? "pairingFailed" : (PROBLEMS[errorCode] ?? "failed"), codes);
 }

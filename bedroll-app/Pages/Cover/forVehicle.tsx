@@ -10,7 +10,7 @@ export interface VehiclePageProps {
 
 /** Hands a page its vehicle, and leaves the page if the vehicle is removed on another phone. */
 export function forVehicle(Page: ComponentType<VehiclePageProps>): ComponentType<PageProps<CoverRoute>> {
-  return function VehiclePage({ route, navigation }) {
+  return function VehiclePage({ route, navigation }): ReactNode {
     const vehicle = useVehicle(route.params.vehicleId);
     useEffect(() => {
       if (!vehicle && navigation.isFocused()) navigation.popTo("Tabs");
