@@ -13,8 +13,8 @@ export function openQueryCache(shelf: Shelf): QueryClient {
   });
 
   for (const name of KEPT_ON_PHONE) {
-    const saved = persisted<{ data?: unknown }>(shelf, name, {});
-    const fetched = persisted(shelf, `${name}-fetched`, { at: 0 });
+    const saved = persisted<{ data?: unknown }>(shelf, `cache.${name}`, {});
+    const fetched = persisted(shelf, `cache.${name}.fetched`, { at: 0 });
     queries.setQueryDefaults([name], { gcTime: Infinity });
     queries.setQueryData([name], saved.getState().data, { updatedAt: fetched.getState().at });
 

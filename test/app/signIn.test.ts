@@ -35,6 +35,15 @@ test("a failing server signs nobody out, and costs nothing that is cached", asyn
   expect(owner.account.queries.getQueryState(["garage"])).toMatchObject({ status: "error", data: [VEHICLE] });
 });
 
+test("caching the Extras links leaves the cover's link record alone", async () => {
+  const owner = await ownerWithTruck();
+  const links = () => owner.account.covers.stores.links.all.getState();
+  const before = links();
+  owner.account.queries.setQueryData(["links"], []);
+  await owner.launch();
+  expect(links()).toEqual(before);
+});
+
 test("the cover isn't dialled until the app is unlocked", async () => {
   const owner = await ownerWithTruck();
   await owner.launch();
