@@ -1,7 +1,7 @@
-import DataLoader from "dataloader";
 import { eq, sql } from "drizzle-orm";
-import type { SignIn, SignInStore } from "../stores";
+import type { SignInStore } from "../stores";
 import { stillHasPassword } from "./accountStore";
+import { batched } from "./batched";
 import { inTransaction, type Database } from "./connection";
 import { signIns, users } from "./tables";
 
@@ -11,14 +11,9 @@ export function signInStore(db: Database): SignInStore {
     .from(signIns)
     .where(sql`${signIns.tokenHash} = any(${sql.placeholder("hashes")})`)
     .prepare("find_sign_ins");
-
-  // Requests that arrive together share a query. Nothing is cached, so a revoked token fails at once.
-  const finder = new DataLoader<string, SignIn | undefined>(
-    async (hashes) => {
-      const found = new Map((await findAll.execute({ hashes })).map((row) => [row.tokenHash, row]));
-      return hashes.map((hash) => found.get(hash));
-    },
-    { cache: false, batchScheduleFn: (run) => setImmediate(run) },
+  const withHash = batched(
+    (hashes) => findAll.execute({ hashes }),
+    ({ tokenHash }) => tokenHash,
   );
 
   return {
@@ -33,7 +28,7 @@ export function signInStore(db: Database): SignInStore {
         return user !== undefined;
       }),
 
-    find: (tokenHash) => finder.load(tokenHash),
+    find: async (tokenHash) => (await withHash(tokenHash))[0],
 
     async touch(tokenHash, usedAt) {
       await db.update(signIns).set({ usedAt }).where(eq(signIns.tokenHash, tokenHash));

@@ -1,6 +1,7 @@
 import type { Vehicle } from "@bedroll/contract";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { VehicleStore } from "../stores";
+import { batched } from "./batched";
 import { inTransaction, type Database } from "./connection";
 import { users, vehicles } from "./tables";
 
@@ -16,15 +17,19 @@ const owned = (userId: string, id: string): SQL | undefined =>
   and(eq(vehicles.userId, userId), eq(vehicles.id, id));
 
 export function vehicleStore(db: Database): VehicleStore {
-  const garageOf = db
+  const garages = db
     .select()
     .from(vehicles)
-    .where(eq(vehicles.userId, sql.placeholder("userId")))
+    .where(sql`${vehicles.userId} = any(${sql.placeholder("userIds")})`)
     .orderBy(vehicles.createdAt, vehicles.id)
-    .prepare("garage_of");
+    .prepare("garages");
+  const garageOf = batched(
+    (userIds) => garages.execute({ userIds }),
+    ({ userId }) => userId,
+  );
 
   return {
-    list: async (userId) => (await garageOf.execute({ userId })).map(toVehicle),
+    list: async (userId) => (await garageOf(userId)).map(toVehicle),
 
     add: (userId, vehicle, limit) =>
       inTransaction(db, async (tx) => {

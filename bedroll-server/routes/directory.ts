@@ -4,16 +4,20 @@ import Joi from "joi";
 import { checked } from "../Refusal";
 import type { Services } from "../services";
 import { searchText } from "./params";
+import { sendAnswer, sharedAnswer } from "./sharedAnswers";
 
 const dealerQuery = Joi.object<{ q: string }>({ q: searchText }).unknown();
 
 export function directoryRoutes({ stores: { directory } }: Services): Router {
+  const links = sharedAnswer(() => directory.links());
+  const firstDealers = sharedAnswer(() => directory.dealers("", DEALERS_MAX));
+
   return Router()
-    .get("/content-links", async (_request, response) => {
-      response.json(await directory.links());
-    })
+    .get("/content-links", async (request, response) => sendAnswer(request, response, await links("all")))
 
     .get("/dealers", async (request, response) => {
-      response.json(await directory.dealers(checked(dealerQuery, request.query).q, DEALERS_MAX));
+      const { q } = checked(dealerQuery, request.query);
+      if (q) response.json(await directory.dealers(q, DEALERS_MAX));
+      else await sendAnswer(request, response, await firstDealers("all"));
     });
 }

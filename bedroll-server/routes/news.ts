@@ -1,16 +1,11 @@
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import { NEWS_PAGE_MAX, type NewsItem, type NewsPage } from "@bedroll/contract";
 import { Router } from "express";
 import Joi from "joi";
-import { LRUCache } from "lru-cache";
-import { digest } from "../accounts/tokens";
 import { checked, notFound, Refusal } from "../Refusal";
 import type { Services } from "../services";
 import type { Article, NewsQuery } from "../stores";
 import { idOf, searchText, UUID } from "./params";
-
-const FIRST_PAGE_KEPT_MS = 1000;
+import { sendAnswer, sharedAnswer, toAnswer } from "./sharedAnswers";
 
 const pageQuery = Joi.object<{ cursor?: string; limit: number; q: string }>({
   cursor: Joi.string().empty(""),
@@ -18,44 +13,22 @@ const pageQuery = Joi.object<{ cursor?: string; limit: number; q: string }>({
   q: searchText,
 }).unknown();
 
-interface RenderedPage {
-  json: Buffer;
-  etag: string;
-  gzipped?: Promise<Buffer>;
-}
-
 export function newsRoutes({ stores: { news }, now }: Services): Router {
-  async function render(limit: number, q = "", cursor?: string): Promise<RenderedPage> {
+  async function readPage(limit: number, q = "", cursor?: string): Promise<NewsPage> {
     const before = cursor === undefined ? undefined : fromCursor(cursor);
     const articles = await news.page({ now: now(), before, q, limit: limit + 1 });
     const last = articles.length > limit ? articles[limit - 1] : undefined;
-    const page: NewsPage = {
-      items: articles.slice(0, limit).map(toItem),
-      nextCursor: last ? toCursor(last) : null,
-    };
-    const json = JSON.stringify(page);
-    return { json: Buffer.from(json), etag: `W/"${digest(json)}"` };
+    return { items: articles.slice(0, limit).map(toItem), nextCursor: last ? toCursor(last) : null };
   }
-
-  // Every phone asks for the same first page, so it is read, serialised and compressed once for all.
-  const firstPages = new LRUCache<number, RenderedPage>({
-    max: NEWS_PAGE_MAX,
-    ttl: FIRST_PAGE_KEPT_MS,
-    fetchMethod: (limit) => render(limit),
-  });
+  const firstPage = sharedAnswer<number>(readPage);
 
   return Router()
     .param("id", idOf("article"))
 
     .get("/", async (request, response) => {
       const { cursor, limit, q } = checked(pageQuery, request.query);
-      const page = await (cursor || q ? render(limit, q, cursor) : firstPages.forceFetch(limit));
-      response.set({ ETag: page.etag, Vary: "Accept-Encoding" });
-      // Express's own check fails whenever a client adds "Cache-Control: no-cache", as fetch does.
-      if (request.headers["if-none-match"] === page.etag) return void response.status(304).end();
-      response.type("json");
-      if (!request.acceptsEncodings("gzip")) return void response.send(page.json);
-      response.set("Content-Encoding", "gzip").send(await (page.gzipped ??= promisify(gzip)(page.json)));
+      const answer = cursor || q ? toAnswer(await readPage(limit, q, cursor)) : await firstPage(limit);
+      await sendAnswer(request, response, answer);
     })
 
     .get("/:id", async (request, response) => {
