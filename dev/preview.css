@@ -23,6 +23,12 @@
   box-shadow: 0 0 0 8px #000;
 }
 
+/* On a phone a covered page keeps its layout, and so a list keeps its row heights and its place. */
+.phone [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .home-screen {
   position: absolute;
   inset: 0;

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "../helper/tokens";
 import { themed } from "../Providers/Palette";
 
+export const PAGE_PADDING = { flexGrow: 1, padding: SPACE.lg, paddingTop: SPACE.sm };
+
 interface Props {
   header?: ReactNode;
   /** "fixed" is for a page that does its own scrolling. */
@@ -36,6 +38,6 @@ export function PageFrame({ header, layout = "scroll", children }: Props): React
 
 const useStyles = themed((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm },
+  content: { ...PAGE_PADDING, gap: SPACE.lg },
   centered: { justifyContent: "center", padding: SPACE.xl, paddingTop: SPACE.xl },
 }));

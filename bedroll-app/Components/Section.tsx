@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../helper/tokens";
 import { Words } from "./Words";
 
-export function Section({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+export function Section({ title, children }: { title?: string; children?: ReactNode }): ReactNode {
   return (
     <View style={styles.section}>
       {title !== undefined && (

@@ -3,9 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { EmptyState } from "../../Components/EmptyState";
 import type { IconName } from "../../Components/Icon";
+import { ListPage } from "../../Components/ListPage";
 import { MenuRow } from "../../Components/MenuRow";
-import { PageFrame } from "../../Components/PageFrame";
-import { Section } from "../../Components/Section";
 import { NotLoaded, StaleBanner } from "../../Components/StaleBanner";
 import { TabTitle } from "../../Components/TitleBar";
 import { youtubeIdOf } from "../../helper/addresses";
@@ -37,8 +36,18 @@ export function Extras(): ReactNode {
     else browse(url);
   }
 
+  const groups = LINK_CATEGORIES.map((category) => ({
+    title: GROUPS[category].title,
+    data: links?.filter((link) => link.category === category),
+  }));
   return (
-    <PageFrame header={<TabTitle title="Extras" />}>
+    <ListPage
+      header={<TabTitle title="Extras" />}
+      groups={groups}
+      renderRow={(link) => (
+        <MenuRow label={link.title} icon={GROUPS[link.category].icon} onPress={() => open(link)} />
+      )}
+    >
       {links ? <StaleBanner freshness={freshness} /> : <NotLoaded freshness={freshness} />}
       {links?.length === 0 && (
         <EmptyState
@@ -47,22 +56,6 @@ export function Extras(): ReactNode {
           text="Manuals, videos and offers will show up here."
         />
       )}
-      {LINK_CATEGORIES.filter((category) => links?.some((link) => link.category === category)).map(
-        (category) => (
-          <Section key={category} title={GROUPS[category].title}>
-            {links
-              ?.filter((link) => link.category === category)
-              .map((link) => (
-                <MenuRow
-                  key={link.id}
-                  label={link.title}
-                  icon={GROUPS[category].icon}
-                  onPress={() => open(link)}
-                />
-              ))}
-          </Section>
-        ),
-      )}
-    </PageFrame>
+    </ListPage>
   );
 }

@@ -5,8 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { Button, type ButtonProps } from "../../Components/Button";
 import { EmptyState } from "../../Components/EmptyState";
-import { PageFrame } from "../../Components/PageFrame";
-import { Section } from "../../Components/Section";
+import { ListPage } from "../../Components/ListPage";
 import { NotLoaded, StaleBanner } from "../../Components/StaleBanner";
 import { TabTitle } from "../../Components/TitleBar";
 import { TruckBed } from "../../Components/TruckBed/TruckBed";
@@ -26,7 +25,18 @@ export function Garage(): ReactNode {
   };
 
   return (
-    <PageFrame header={<TabTitle title="Garage" />}>
+    <ListPage
+      header={<TabTitle title="Garage" />}
+      groups={[{ data: vehicles }]}
+      renderRow={(vehicle) => (
+        <VehicleCard
+          vehicle={vehicle}
+          onOpen={() => navigation.navigate("Control", { vehicleId: vehicle.id })}
+          onTask={(task) => setEditing({ vehicle, task })}
+        />
+      )}
+      footer={<Button {...add} look="secondary" />}
+    >
       {vehicles ? (
         <StaleBanner freshness={freshness} offlineText="Your covers still work over Bluetooth." />
       ) : (
@@ -40,21 +50,6 @@ export function Garage(): ReactNode {
           action={add}
         />
       )}
-      {vehicles && vehicles.length > 0 && (
-        <>
-          <Section>
-            {vehicles.map((vehicle) => (
-              <VehicleCard
-                key={vehicle.id}
-                vehicle={vehicle}
-                onOpen={() => navigation.navigate("Control", { vehicleId: vehicle.id })}
-                onTask={(task) => setEditing({ vehicle, task })}
-              />
-            ))}
-          </Section>
-          <Button {...add} look="secondary" />
-        </>
-      )}
       {editing && (
         <VehicleSheet
           {...editing}
@@ -62,7 +57,7 @@ export function Garage(): ReactNode {
           onClose={() => setEditing(null)}
         />
       )}
-    </PageFrame>
+    </ListPage>
   );
 }
 

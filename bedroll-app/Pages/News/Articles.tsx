@@ -11,7 +11,6 @@ import { SPACE } from "../../helper/tokens";
 import type { Action } from "../../hooks/useAction";
 import type { ArticleList } from "../../hooks/useNewsFeed";
 import { ArticleCard, ArticleSkeletons } from "./ArticleCard";
-import { useKeptPlace } from "./useKeptPlace";
 
 interface Props {
   list: ArticleList;
@@ -25,7 +24,6 @@ export function Articles({ list, empty, lead = false, pull }: Props): ReactNode 
   const { items, freshness, older, loadOlder } = list;
   const ref = useRef<FlashListRef<NewsItem>>(null);
   useScrollToTop(ref);
-  const keptPlace = useKeptPlace(ref);
 
   const notLoaded = (
     <NotLoaded freshness={freshness}>
@@ -35,7 +33,6 @@ export function Articles({ list, empty, lead = false, pull }: Props): ReactNode 
   return (
     <FlashList
       ref={ref}
-      {...keptPlace}
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={(_item, index) => (lead && index === 0 ? "lead" : "row")}

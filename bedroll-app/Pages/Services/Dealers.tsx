@@ -3,10 +3,9 @@ import { memo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../Components/Button";
 import { EmptyState } from "../../Components/EmptyState";
-import { PageFrame } from "../../Components/PageFrame";
+import { ListPage } from "../../Components/ListPage";
 import { Card, RowLine } from "../../Components/Row";
 import { SearchBox } from "../../Components/SearchBox";
-import { Section } from "../../Components/Section";
 import { NotLoaded, StaleBanner } from "../../Components/StaleBanner";
 import { TitleBar } from "../../Components/TitleBar";
 import { Words } from "../../Components/Words";
@@ -17,8 +16,18 @@ import { useHandoff } from "../../hooks/useHandoff";
 export function Dealers(): ReactNode {
   const [typed, setTyped] = useState("");
   const { dealers, freshness } = useDealers(typed);
+  const more = dealers?.length === DEALERS_MAX && (
+    <Words tone="muted" centered>
+      These are the first {DEALERS_MAX}. Search to narrow them down.
+    </Words>
+  );
   return (
-    <PageFrame header={<TitleBar title="Dealers" />}>
+    <ListPage
+      header={<TitleBar title="Dealers" />}
+      groups={[{ data: dealers }]}
+      renderRow={(dealer) => <DealerCard {...dealer} />}
+      footer={more}
+    >
       <SearchBox label="Search by name or city" value={typed} onChange={setTyped} />
       {dealers ? (
         <StaleBanner freshness={freshness} offlineText="Showing the dealers saved on this phone." />
@@ -32,17 +41,7 @@ export function Dealers(): ReactNode {
           text="Try a nearby city, or part of the name."
         />
       )}
-      <Section>
-        {dealers?.map((dealer) => (
-          <DealerCard key={dealer.id} {...dealer} />
-        ))}
-      </Section>
-      {dealers?.length === DEALERS_MAX && (
-        <Words tone="muted" centered>
-          These are the first {DEALERS_MAX}. Search to narrow them down.
-        </Words>
-      )}
-    </PageFrame>
+    </ListPage>
   );
 }
 
