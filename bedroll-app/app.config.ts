@@ -16,6 +16,9 @@ if (!(isProduction ? /^https:\/\/[^\s/]\S*$/ : /^https?:\/\/[^\s/]\S*$/).test(EX
     `A ${APP_VARIANT} build needs EXPO_PUBLIC_API_URL, the API's ${isProduction ? "https " : ""}address`,
   );
 }
+if (isProduction && !process.env.EXPO_PUBLIC_SUPPORT_EMAIL?.includes("@")) {
+  throw new Error("A production build needs EXPO_PUBLIC_SUPPORT_EMAIL, the address that owners write to");
+}
 
 const NIGHT = "#121211";
 const AMBER = "#FFB224";

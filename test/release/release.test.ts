@@ -5,21 +5,24 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { TEST_LOGIN } from "../../dev/server/seed";
 import { runExpo } from "../runExpo";
 
-const PRODUCTION = { APP_VARIANT: "production", EXPO_PUBLIC_API_URL: "https://api.bedroll.example" };
+const PRODUCTION = {
+  APP_VARIANT: "production",
+  EXPO_PUBLIC_API_URL: "https://api.bedroll.example",
+  EXPO_PUBLIC_SUPPORT_EMAIL: "support@bedroll.example",
+};
 const scratch = mkdtempSync(join(tmpdir(), "bedroll-release-"));
 const read = (...path) => readFileSync(join(scratch, ...path), "utf8");
 afterAll(() => rmSync(scratch, { recursive: true }));
 
-test.each(["", "http://api.bedroll.example"])(
-  "a production build refuses the API address %j",
-  async (EXPO_PUBLIC_API_URL) => {
-    const building = runExpo("bedroll-app", ["export", "--output-dir", join(scratch, "refused")], {
-      ...PRODUCTION,
-      EXPO_PUBLIC_API_URL,
-    });
-    await expect(building).rejects.toThrow("needs EXPO_PUBLIC_API_URL, the API's https address");
-  },
-);
+test.each([
+  ["EXPO_PUBLIC_API_URL", ""],
+  ["EXPO_PUBLIC_API_URL", "http://api.bedroll.example"],
+  ["EXPO_PUBLIC_SUPPORT_EMAIL", ""],
+])("a production build refuses %s=%j", async (name, value) => {
+  const args = ["export", "--output-dir", join(scratch, "refused")];
+  const building = runExpo("bedroll-app", args, { ...PRODUCTION, [name]: value });
+  await expect(building).rejects.toThrow(`A production build needs ${name}`);
+});
 
 test("the development variant has its own name and id, and may use http", async () => {
   const settings = { APP_VARIANT: "development", EXPO_PUBLIC_API_URL: "http://localhost:4000" };
