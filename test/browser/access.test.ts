@@ -32,9 +32,13 @@ test.for(Object.keys(TOURS))(
         await phone.page.evaluate(
           "new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)))",
         );
-        faults.push(
-          ...(await phone.page.evaluate(findFaults)).map((fault) => `${screen}, ${colorScheme}: ${fault}`),
-        );
+        let found = await phone.page.evaluate(findFaults);
+        // Text that is fading in or out is faint for a moment, so a fault must last to count.
+        for (let again = 0; again < 2 && found.length > 0; again++) {
+          await phone.page.waitForTimeout(500);
+          found = await phone.page.evaluate(findFaults);
+        }
+        faults.push(...found.map((fault) => `${screen}, ${colorScheme}: ${fault}`));
       }
     });
     expect(faults).toEqual([]);
