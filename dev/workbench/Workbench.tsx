@@ -21,11 +21,11 @@ export function Workbench(): ReactNode {
     <aside aria-label="Workbench" className="workbench">
       <div>
         <CoverPanel />
-        <SystemPanel />
+        <ServerPanel />
       </div>
       <div>
         <NoticePanel />
-        <ServerPanel />
+        <SystemPanel />
       </div>
     </aside>
   );

@@ -75,7 +75,7 @@ test("the release entry does the main job, and draws every page, with only nativ
   }
   await tap("Security");
   await tap("Clear remotes");
-  await sees("Clear all remotes of Ranch truck?");
+  await sees("Clear all remotes for Ranch truck?");
   await (Platform.OS === "android" ? goBack() : tap("Cancel"));
   await sees("Key fobs");
   await goBack();

@@ -48,7 +48,7 @@ export function Security({ vehicle, navigation }: VehiclePageProps): ReactNode {
           label="Clear remotes"
           icon="trash-outline"
           disabled={disabled}
-          title={`Clear all remotes of ${name}?`}
+          title={`Clear all remotes for ${name}?`}
           text="Every key fob stops working until it's paired again. This can't be undone."
           onConfirm={() => security.clearRemotes(vehicleId).then(() => "All remotes were cleared")}
         />
