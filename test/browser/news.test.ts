@@ -116,6 +116,23 @@ test("an arrival waits behind the pill without moving the list, and stays unread
   await phone.role("tab", /^News$/).waitFor();
 });
 
+test("the app lock doesn't lose the reader's place", async ({ phone }) => {
+  await phone.signUp();
+  await phone.tab("Account");
+  await phone.tap("App PIN");
+  await phone.submit({ "New app PIN": "2468", "Confirm PIN": "2468" }, "Set PIN");
+  await phone.tab("News");
+  await cards(phone).first().hover();
+  await scrollUntil(phone, /through the car wash/);
+  const card = phone.role("button", /through the car wash/);
+  await card.hover();
+  const { y, height } = await card.boundingBox();
+
+  await phone.goAway(5);
+  await phone.submit({ "App PIN": "2468" }, "Unlock");
+  await expect.poll(async () => Math.abs((await card.boundingBox()).y - y)).toBeLessThan(1.5 * height);
+});
+
 test("search asks the server, and offline searches the phone and says so", async ({ phone }) => {
   await openNews(phone);
   await search(phone, "TRIMM lin");

@@ -11,6 +11,7 @@ import { SPACE } from "../../helper/tokens";
 import type { Action } from "../../hooks/useAction";
 import type { ArticleList } from "../../hooks/useNewsFeed";
 import { ArticleCard, ArticleSkeletons } from "./ArticleCard";
+import { usePlaceOverLock } from "./usePlaceOverLock";
 
 interface Props {
   list: ArticleList;
@@ -24,6 +25,8 @@ export function Articles({ list, empty, lead = false, pull }: Props): ReactNode 
   const { items, freshness, older, loadOlder } = list;
   const ref = useRef<FlashListRef<NewsItem>>(null);
   useScrollToTop(ref);
+  const { locked, firstVisible = 0 } = usePlaceOverLock(ref);
+  if (locked) return null;
 
   const notLoaded = (
     <NotLoaded freshness={freshness}>
@@ -34,6 +37,7 @@ export function Articles({ list, empty, lead = false, pull }: Props): ReactNode 
     <FlashList
       ref={ref}
       data={items}
+      initialScrollIndex={firstVisible > 0 && items?.[firstVisible] ? firstVisible : undefined}
       keyExtractor={({ id }) => id}
       getItemType={(_item, index) => (lead && index === 0 ? "lead" : "row")}
       renderItem={({ item, index }) => <ArticleCard item={item} lead={lead && index === 0} />}
