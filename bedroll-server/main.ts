@@ -21,7 +21,8 @@ async function serve(): Promise<void> {
 
   const services = { stores, mailer, log, now: () => new Date(), finishLater };
   const server = createServer(createApp(services, settings.TRUST_PROXY));
-  const stopping = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+  // The listeners stay, since npm passes on a signal that the server may have had already.
+  const stopping = new Promise((stop) => process.on("SIGTERM", stop).on("SIGINT", stop));
   await once(server.listen(settings.PORT), "listening");
   log.info({ port: (server.address() as AddressInfo).port }, "listening");
 

@@ -90,6 +90,7 @@ test("SIGTERM finishes open requests, and the mail that one left behind", async 
 
   const exitCode = server.stop();
   await expect.poll(() => owner.status("GET /health").catch(() => "refused")).toBe("refused");
+  server.child.kill("SIGTERM");
   await blocker.end();
   expect([await adding, await exitCode]).toEqual([201, 0]);
   expect(resetCodesIn(inbox, owner.email)).toHaveLength(1);
