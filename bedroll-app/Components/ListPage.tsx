@@ -4,6 +4,8 @@ import { SPACE } from "../helper/tokens";
 import { PAGE_PADDING, PageFrame } from "./PageFrame";
 import { Section } from "./Section";
 
+const FIRST_ROWS = 10;
+
 interface Props<Item> {
   header: ReactNode;
   groups: { title?: string; data?: Item[] }[];
@@ -41,6 +43,8 @@ export function ListPage<Item extends { id: string }>(props: Props<Item>): React
         ListHeaderComponentStyle={[styles.above, sections.length === 0 && styles.alone]}
         ListFooterComponent={sections.length > 0 ? <View style={styles.footer}>{footer}</View> : null}
         stickySectionHeadersEnabled={false}
+        // Each group's header and footer count as rows here.
+        initialNumToRender={FIRST_ROWS + 2 * sections.length}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={PAGE_PADDING}
