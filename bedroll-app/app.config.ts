@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withInfoPlist } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const { APP_VARIANT = "production", EXPO_PUBLIC_API_URL = "", SENTRY_ORG, SENTRY_PROJECT } = process.env;
@@ -77,4 +78,8 @@ const config: ExpoConfig = {
   plugins,
 };
 
-export default config;
+// expo-task-manager always declares background fetch, which the news check doesn't use.
+export default withInfoPlist(config, (mod) => {
+  mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes?.filter((mode) => mode !== "fetch");
+  return mod;
+});
