@@ -26,16 +26,22 @@ async function tap(name, role = "button") {
   fireEvent.press(control);
 }
 
-const cover = new FakeCover(factoryMemory("BR-1"), systemClock);
+// The fake radio's timers must not outlive the test's modules.
+const stops = [];
+const world = { ...systemClock, after: (ms, run) => (stops.push(systemClock.after(ms, run)), stops.at(-1)) };
+const cover = new FakeCover(factoryMemory("BR-1"), world);
 let backend;
 
 beforeAll(async () => {
   backend = fork("test/native/serveBackend.ts", { execArgv: ["--import", "tsx"] });
   [process.env.EXPO_PUBLIC_API_URL] = await once(backend, "message");
   setUpTests();
-  NativeModules.BlePlx.reset([cover], systemClock);
+  NativeModules.BlePlx.reset([cover], world);
 });
-afterAll(() => backend.disconnect());
+afterAll(() => {
+  stops.forEach((stop) => stop());
+  backend.disconnect();
+});
 
 test("the release entry does the main job, and draws every page, with only native modules faked", async () => {
   const complaints = [];
