@@ -11,6 +11,9 @@ const SECRETS = [
   encodeURIComponent(FRAME.toString()),
 ];
 
+// Time still passes, but the SDK's timers end with the file.
+jest.useFakeTimers({ advanceTimers: true });
+
 /** Starts the real SDK afresh, and collects all that it hands to its native side. */
 function start(dsn) {
   jest.resetModules();
