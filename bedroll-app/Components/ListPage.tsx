@@ -3,22 +3,28 @@ import { SectionList, StyleSheet, View } from "react-native";
 import { SPACE } from "../helper/tokens";
 import { PAGE_PADDING, PageFrame } from "./PageFrame";
 import { Section } from "./Section";
+import { NotLoaded, StaleBanner, type Freshness } from "./StaleBanner";
 
 const FIRST_ROWS = 10;
 
 interface Props<Item> {
   header: ReactNode;
+  /** `data` is undefined until it has loaded. */
   groups: { title?: string; data?: Item[] }[];
   renderRow(item: Item): ReactNode;
-  /** Above the rows. With no rows it has the whole page. */
-  children: ReactNode;
+  freshness: Freshness;
+  offlineText?: string;
+  empty: ReactNode;
+  /** Above all else. */
+  children?: ReactNode;
   /** Under the rows, if there are any. */
   footer?: ReactNode;
 }
 
-/** A page of any number of rows, which mounts only those near the screen. */
+/** A page of any number of rows from the server, which mounts only those near the screen. */
 export function ListPage<Item extends { id: string }>(props: Props<Item>): ReactNode {
-  const { header, groups, renderRow, children, footer } = props;
+  const { header, groups, renderRow, freshness, offlineText, empty, children, footer } = props;
+  const isLoaded = groups.some(({ data }) => data !== undefined);
   const sections = groups.flatMap(({ title, data }) => (data?.length ? { key: title, title, data } : []));
   return (
     <PageFrame layout="fixed" header={header}>
@@ -36,6 +42,12 @@ export function ListPage<Item extends { id: string }>(props: Props<Item>): React
         ListHeaderComponent={
           <>
             {children}
+            {isLoaded ? (
+              <StaleBanner freshness={freshness} offlineText={offlineText} />
+            ) : (
+              <NotLoaded freshness={freshness} />
+            )}
+            {isLoaded && sections.length === 0 && empty}
             {/* Leaves a gap only when something stands above it. */}
             <View />
           </>

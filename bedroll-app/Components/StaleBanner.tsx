@@ -37,9 +37,11 @@ export function StaleBanner({
 /** Stands in for data that the phone doesn't have yet. Its children replace the spinner. */
 export function NotLoaded({
   freshness,
+  offlineText = "This isn't on your phone yet. Connect to the internet to load it.",
   children,
 }: {
   freshness: Freshness;
+  offlineText?: string;
   children?: ReactNode;
 }): ReactNode {
   const { offline, failure, retrying, retry } = freshness;
@@ -48,7 +50,7 @@ export function NotLoaded({
     <EmptyState
       icon={offline ? "cloud-offline-outline" : "alert-circle-outline"}
       title={offline ? "Offline" : "Couldn't load this"}
-      text={offline ? "This isn't on your phone yet. Connect to the internet to load it." : failure}
+      text={offline ? offlineText : failure}
       action={{ label: "Try again", look: "secondary", busy: retrying, onPress: retry }}
     />
   );

@@ -5,7 +5,6 @@ import { EmptyState } from "../../Components/EmptyState";
 import type { IconName } from "../../Components/Icon";
 import { ListPage } from "../../Components/ListPage";
 import { MenuRow } from "../../Components/MenuRow";
-import { NotLoaded, StaleBanner } from "../../Components/StaleBanner";
 import { TabTitle } from "../../Components/TitleBar";
 import { youtubeIdOf } from "../../helper/addresses";
 import { useLinks } from "../../hooks/useDirectory";
@@ -44,18 +43,17 @@ export function Extras(): ReactNode {
     <ListPage
       header={<TabTitle title="Extras" />}
       groups={groups}
-      renderRow={(link) => (
-        <MenuRow label={link.title} icon={GROUPS[link.category].icon} onPress={() => open(link)} />
-      )}
-    >
-      {links ? <StaleBanner freshness={freshness} /> : <NotLoaded freshness={freshness} />}
-      {links?.length === 0 && (
+      freshness={freshness}
+      empty={
         <EmptyState
           icon="grid-outline"
           title="Nothing here yet"
           text="Manuals, videos and offers will show up here."
         />
+      }
+      renderRow={(link) => (
+        <MenuRow label={link.title} icon={GROUPS[link.category].icon} onPress={() => open(link)} />
       )}
-    </ListPage>
+    />
   );
 }

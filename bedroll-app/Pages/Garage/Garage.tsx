@@ -6,7 +6,6 @@ import { useSharedValue } from "react-native-reanimated";
 import { Button, type ButtonProps } from "../../Components/Button";
 import { EmptyState } from "../../Components/EmptyState";
 import { ListPage } from "../../Components/ListPage";
-import { NotLoaded, StaleBanner } from "../../Components/StaleBanner";
 import { TabTitle } from "../../Components/TitleBar";
 import { TruckBed } from "../../Components/TruckBed/TruckBed";
 import { useGarage } from "../../hooks/useGarage";
@@ -28,6 +27,16 @@ export function Garage(): ReactNode {
     <ListPage
       header={<TabTitle title="Garage" />}
       groups={[{ data: vehicles }]}
+      freshness={freshness}
+      offlineText="Your covers still work over Bluetooth."
+      empty={
+        <EmptyState
+          picture={<ShowTruck />}
+          title="No covers yet"
+          text="Stand by your truck with the PIN from the cover's manual."
+          action={add}
+        />
+      }
       renderRow={(vehicle) => (
         <VehicleCard
           vehicle={vehicle}
@@ -37,19 +46,6 @@ export function Garage(): ReactNode {
       )}
       footer={<Button {...add} look="secondary" />}
     >
-      {vehicles ? (
-        <StaleBanner freshness={freshness} offlineText="Your covers still work over Bluetooth." />
-      ) : (
-        <NotLoaded freshness={freshness} />
-      )}
-      {vehicles?.length === 0 && (
-        <EmptyState
-          picture={<ShowTruck />}
-          title="No covers yet"
-          text="Stand by your truck with the PIN from the cover's manual."
-          action={add}
-        />
-      )}
       {editing && (
         <VehicleSheet
           {...editing}

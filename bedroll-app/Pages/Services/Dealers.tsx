@@ -6,7 +6,6 @@ import { EmptyState } from "../../Components/EmptyState";
 import { ListPage } from "../../Components/ListPage";
 import { Card, RowLine } from "../../Components/Row";
 import { SearchBox } from "../../Components/SearchBox";
-import { NotLoaded, StaleBanner } from "../../Components/StaleBanner";
 import { TitleBar } from "../../Components/TitleBar";
 import { Words } from "../../Components/Words";
 import { SPACE } from "../../helper/tokens";
@@ -25,22 +24,19 @@ export function Dealers(): ReactNode {
     <ListPage
       header={<TitleBar title="Dealers" />}
       groups={[{ data: dealers }]}
-      renderRow={(dealer) => <DealerCard {...dealer} />}
-      footer={more}
-    >
-      <SearchBox label="Search by name or city" value={typed} onChange={setTyped} />
-      {dealers ? (
-        <StaleBanner freshness={freshness} offlineText="Showing the dealers saved on this phone." />
-      ) : (
-        <NotLoaded freshness={freshness} />
-      )}
-      {dealers?.length === 0 && (
+      freshness={freshness}
+      offlineText="Showing the dealers saved on this phone."
+      empty={
         <EmptyState
           icon="location-outline"
           title="No dealers found"
           text="Try a nearby city, or part of the name."
         />
-      )}
+      }
+      renderRow={(dealer) => <DealerCard {...dealer} />}
+      footer={more}
+    >
+      <SearchBox label="Search by name or city" value={typed} onChange={setTyped} />
     </ListPage>
   );
 }

@@ -1,8 +1,8 @@
 import type { Vehicle } from "@bedroll/contract";
 import type { ReactNode } from "react";
-import { EmptyState } from "../../../Components/EmptyState";
 import { PageFrame } from "../../../Components/PageFrame";
 import { Card, RowLine } from "../../../Components/Row";
+import { NotLoaded } from "../../../Components/StaleBanner";
 import { TitleBar } from "../../../Components/TitleBar";
 import { useBackButton } from "../../../helper/useBackButton";
 import { useAddCover } from "../../../hooks/useAddCover";
@@ -22,16 +22,9 @@ export function AddCover({ navigation }: PageProps<"AddCover">): ReactNode {
   return (
     <PageFrame header={<TitleBar title="Add cover" onBack={stepBack} />}>
       {!chosen && freshness.offline && (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title="Offline"
-          text="Adding a cover needs the internet, just this once. After that it works without signal."
-          action={{
-            label: "Try again",
-            look: "secondary",
-            busy: freshness.retrying,
-            onPress: freshness.retry,
-          }}
+        <NotLoaded
+          freshness={freshness}
+          offlineText="Adding a cover needs the internet, just this once. After that it works without signal."
         />
       )}
       {!chosen && !freshness.offline && (
