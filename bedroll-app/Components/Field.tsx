@@ -49,7 +49,7 @@ export function Field<Values extends FieldValues>({
   name,
   label,
   kind = "text",
-  hint,
+  hint = kind === "newPassword" ? "At least 8 characters" : undefined,
   next,
   ...input
 }: Props<Values>): ReactNode {

@@ -25,13 +25,7 @@ export function ChangePassword(): ReactNode {
       <OfflineNote />
       <Words tone="muted">Your other phones will be signed out.</Words>
       <Field form={form} name="currentPassword" label="Current password" kind="password" next="newPassword" />
-      <Field
-        form={form}
-        name="newPassword"
-        label="New password"
-        kind="newPassword"
-        hint="At least 8 characters"
-      />
+      <Field form={form} name="newPassword" label="New password" kind="newPassword" />
       <Submit form={form} label="Change password" />
     </PageFrame>
   );

@@ -28,13 +28,7 @@ export function ResetPassword({ route }: PageProps<"ResetPassword">): ReactNode 
         If {email} has an account, we've sent it an 8-digit code. It works for 10 minutes.
       </Words>
       <Field form={form} name="code" label="Code" kind="code" next="password" />
-      <Field
-        form={form}
-        name="password"
-        label="New password"
-        kind="newPassword"
-        hint="At least 8 characters"
-      />
+      <Field form={form} name="password" label="New password" kind="newPassword" />
       <Submit form={form} label="Reset password" />
       <Button label="Send a new code" look="quiet" busy={resend.busy} onPress={resend.run} />
     </PageFrame>

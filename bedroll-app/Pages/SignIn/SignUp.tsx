@@ -22,7 +22,7 @@ export function SignUp({ route }: PageProps<"SignUp">): ReactNode {
     <PageFrame header={<TitleBar title="Sign up" />}>
       <Words tone="muted">Your account keeps your garage, so it's there on any phone you sign in to.</Words>
       <Field form={form} name="email" label="Email" kind="email" next="password" />
-      <Field form={form} name="password" label="Password" kind="newPassword" hint="At least 8 characters" />
+      <Field form={form} name="password" label="Password" kind="newPassword" />
       <Submit form={form} label="Create account" />
     </PageFrame>
   );
