@@ -87,7 +87,7 @@ interface ReplyFields {
 export type ReplyTo<C extends Command> = Reply &
   (C["cmd"] extends keyof ReplyFields ? ReplyFields[C["cmd"]] : unknown);
 
-export function isMoving(status: Status | null | undefined): boolean {
+export function isMoving(status: { motion?: Motion } | null): boolean {
   return status?.motion === "opening" || status?.motion === "closing";
 }
 

@@ -1,4 +1,4 @@
-import type { AlertType, Status } from "../Cover/protocol";
+import { isMoving, type AlertType, type Status } from "../Cover/protocol";
 
 const MOTION_WORDS = {
   opening: "Opening",
@@ -16,7 +16,7 @@ export function stateWord({ motion, pos }: Pick<Status, "motion" | "pos">): stri
 
 export function describeStatus(status: Status): string {
   const { motion, pos } = status;
-  const saysItAll = motion === "opening" || motion === "closing" || (motion === "idle" && pos % 100 === 0);
+  const saysItAll = isMoving(status) || (motion === "idle" && pos % 100 === 0);
   return saysItAll ? stateWord(status) : `${stateWord(status)} at ${pos}%`;
 }
 

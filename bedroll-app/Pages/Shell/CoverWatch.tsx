@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Button, IconButton } from "../../Components/Button";
 import { Words } from "../../Components/Words";
+import { isMoving } from "../../Cover/protocol";
 import { stateWord } from "../../helper/coverWords";
 import { SPACE } from "../../helper/tokens";
 import { useCover, useLive } from "../../hooks/useCover";
@@ -37,7 +38,7 @@ export function CoverWatch({ vehicle, onControl }: { vehicle: Vehicle; onControl
       </ScrollView>
     );
   }
-  if (motion !== "opening" && motion !== "closing") return null;
+  if (!motion || !isMoving({ motion })) return null;
   return (
     <View style={[styles.bar, styles.padded]}>
       <View style={styles.position}>

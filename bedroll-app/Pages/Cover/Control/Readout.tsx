@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Words } from "../../../Components/Words";
+import { isMoving } from "../../../Cover/protocol";
 import { stateWord } from "../../../helper/coverWords";
 import { formatAge } from "../../../helper/format";
 import { useCover, type CoverView } from "../../../hooks/useCover";
@@ -27,7 +28,7 @@ export function Readout({ vehicleId }: { vehicleId: string }): ReactNode {
 
 function LastSeen({ motion, seenAt }: CoverView): ReactNode {
   const now = useNow(10_000);
-  const mayBeMoving = (motion === "opening" || motion === "closing") && now - seenAt < SURELY_STOPPED_MS;
+  const mayBeMoving = isMoving({ motion }) && now - seenAt < SURELY_STOPPED_MS;
   return (
     <>
       {mayBeMoving && (
